@@ -1,0 +1,3 @@
+export * from './maintenance';
+export * from './odometer';
+export * from './schemas';

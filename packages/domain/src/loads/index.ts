@@ -1,0 +1,2 @@
+export * from './newLoad';
+export * from './schemas';

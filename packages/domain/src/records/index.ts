@@ -1,0 +1,7 @@
+export * from './callables';
+export * from './changes';
+export * from './collections';
+export * from './permissions';
+export * from './RecordTransaction';
+export * from './validation';
+export * from './deletion';

@@ -1,0 +1,2 @@
+export * from './missingFields';
+export * from './settings';

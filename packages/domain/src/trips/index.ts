@@ -1,0 +1,2 @@
+export * from './newTrip';
+export * from './schemas';
