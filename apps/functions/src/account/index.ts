@@ -1,0 +1,2 @@
+export { refreshClaims } from './claims';
+export { createCompany } from './createCompany';

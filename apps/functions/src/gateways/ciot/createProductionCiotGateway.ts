@@ -1,0 +1,7 @@
+import type { CiotGateway } from './CiotGateway';
+
+export function createProductionCiotGateway(
+  _getSettings: () => { baseUrl: string; token: string },
+): CiotGateway {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { deleteRecord } from './deleteRecord';
