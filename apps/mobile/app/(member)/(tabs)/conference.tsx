@@ -1,0 +1,1 @@
+export { ConferenceListPage as default } from '@/pages/conferences/ConferenceListPage';

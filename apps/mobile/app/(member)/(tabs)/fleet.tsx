@@ -1,0 +1,1 @@
+export { FleetPage as default } from '@/pages/fleet/FleetPage';

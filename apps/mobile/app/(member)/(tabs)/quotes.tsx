@@ -1,0 +1,1 @@
+export { QuoteListPage as default } from '@/pages/quotes/QuoteListPage';

@@ -1,0 +1,1 @@
+export { TripListPage as default } from '@/pages/trips/TripListPage';

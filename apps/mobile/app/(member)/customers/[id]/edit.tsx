@@ -1,0 +1,1 @@
+export { EditCustomerPage as default } from '@/pages/customers/CustomerFormPage';

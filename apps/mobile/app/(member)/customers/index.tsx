@@ -1,0 +1,1 @@
+export { CustomerListPage as default } from '@/pages/customers/CustomerListPage';

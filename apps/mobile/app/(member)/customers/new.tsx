@@ -1,0 +1,1 @@
+export { NewCustomerPage as default } from '@/pages/customers/CustomerFormPage';

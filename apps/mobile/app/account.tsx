@@ -1,0 +1,1 @@
+export { AccountStatusPage as default } from '@/pages/auth/AccountStatusPage';

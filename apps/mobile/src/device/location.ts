@@ -1,0 +1,3 @@
+import type { LocationService } from '@/shared/services';
+
+export const deviceLocation: LocationService = {};

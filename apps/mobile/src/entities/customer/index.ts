@@ -1,0 +1,2 @@
+export * from './CustomerCard';
+export * from './queries';

@@ -1,0 +1,4 @@
+export * from './api/account';
+export * from './ui/PasswordField';
+export * from './ui/RoadIllustration';
+export * from './ui/SignOutButton';

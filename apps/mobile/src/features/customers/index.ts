@@ -1,0 +1,3 @@
+export * from './model/useCustomerForm';
+export * from './ui/CustomerFields';
+export * from './ui/CustomerPickerField';

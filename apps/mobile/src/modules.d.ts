@@ -1,0 +1,8 @@
+/// <reference types="expo/types" />
+
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
+
+// The React Native build of firebase/auth exports this function, but the package's types omit it.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}

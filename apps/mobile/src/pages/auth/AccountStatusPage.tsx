@@ -1,0 +1,31 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignOutButton } from '@/features/auth';
+import { useServices } from '@/shared/services';
+import { useSession } from '@/shared/session';
+import { EmptyState, LoadingState } from '@/shared/ui';
+import { AccountScreen } from '@/widgets/screen';
+
+/** Shown while the `users` document loads, and to a deactivated user. */
+export function AccountStatusPage(): ReactNode {
+  const { t } = useTranslation();
+  const { status } = useSession();
+  const { firestore } = useServices().firebase;
+  const reconnect = (): Promise<void> => disableNetwork(firestore).then(() => enableNetwork(firestore));
+
+  return (
+    <AccountScreen bottomBar={<SignOutButton />}>
+      {status === 'deactivated' ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('auth.deactivated.title')}
+          hint={t('auth.deactivated.hint')}
+        />
+      ) : (
+        <LoadingState onRetry={reconnect} />
+      )}
+    </AccountScreen>
+  );
+}

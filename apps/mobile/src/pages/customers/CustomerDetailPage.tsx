@@ -1,0 +1,107 @@
+import { type Customer, formatTaxId } from '@eixo/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getCustomerHistory } from '@/entities/customer';
+import { useRemovalActions } from '@/features/removal';
+import { useFormatter } from '@/shared/i18n';
+import { useCompany, useLocalQuery, useRecord, useToday } from '@/shared/session';
+import {
+  ActionMenu,
+  Badge,
+  ButtonRow,
+  Card,
+  DetailHeader,
+  QueryView,
+  Section,
+  SummaryCard,
+  Text,
+  ValueRow,
+} from '@/shared/ui';
+import { RecordScreen, Screen } from '@/widgets/screen';
+
+export function CustomerDetailPage(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <RecordScreen title={t('customers.detail.title')} query={useRecord('customers', id)}>
+      {(customer) => <CustomerDetail customer={customer} />}
+    </RecordScreen>
+  );
+}
+
+function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const company = useCompany();
+  const history = useLocalQuery(getCustomerHistory, { customerId: customer.id, today: useToday() });
+  const removalActions = useRemovalActions('customers', customer, customer.name);
+  const { address } = customer;
+
+  return (
+    <Screen
+      title={t('customers.detail.title')}
+      headerActions={<ActionMenu actions={removalActions} />}
+      bottomBar={
+        <ButtonRow
+          buttons={[
+            {
+              label: t('common.actions.edit'),
+              variant: 'secondary',
+              onPress: () => router.push(`/customers/${customer.id}/edit`),
+            },
+            !customer.archived && {
+              label: t('customers.detail.newQuote'),
+              onPress: () => router.push(`/quotes/new?customerId=${customer.id}`),
+            },
+          ]}
+        />
+      }
+    >
+      <DetailHeader
+        badges={
+          customer.archived ? <Badge label={t('customers.detail.archived')} tone="neutral" /> : undefined
+        }
+        headline={customer.name}
+        subtitle={`${formatTaxId(customer.taxId)} · ${customer.city}`}
+      />
+      <QueryView query={history}>
+        {({ openCents, overdueCents, loadCount }) => (
+          <SummaryCard>
+            <Text variant="caption" color="muted">
+              {t('customers.detail.openBalance')}
+            </Text>
+            <Text variant="display">{formatMoney(openCents)}</Text>
+            <ValueRow
+              label={t('customers.detail.overdue')}
+              value={formatMoney(overdueCents)}
+              color={overdueCents > 0 ? 'danger' : 'text'}
+            />
+            <ValueRow label={t('customers.detail.loads')} value={String(loadCount)} />
+          </SummaryCard>
+        )}
+      </QueryView>
+      <Section title={t('customers.sections.billing')}>
+        <Card>
+          <ValueRow label={t('customers.fields.email')} value={customer.email || '—'} />
+          <ValueRow label={t('customers.fields.phone')} value={customer.phone || '—'} />
+          <ValueRow
+            label={t('customers.fields.paymentTerms')}
+            value={t('customers.detail.dayCount', {
+              count: customer.paymentTermsDays ?? company.paymentTermsDays,
+            })}
+          />
+          {address && (
+            <ValueRow
+              label={t('customers.detail.address')}
+              value={[address.street, address.number, address.district, address.cityName, address.state]
+                .filter(Boolean)
+                .join(', ')}
+            />
+          )}
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { SqlValue } from './SqlDatabase';
+
+/**
+ * How one collection is cached. The table has the collection's name and the columns `id`, `updated_at`,
+ * those in `columns`, `search_text`, and `json`, which holds the record.
+ */
+export interface TableDefinition<StoredRecord> {
+  /** The values that queries filter, sort or sum on. */
+  columns?: Record<string, (record: StoredRecord) => SqlValue>;
+  /** One comma-separated column list per index. */
+  indexes?: string[];
+  getSearchTerms?(record: StoredRecord): string[];
+  /** A table with several rows per record, linked by its `parent_id` column. */
+  childTable?: {
+    name: string;
+    columns: string[];
+    indexes: string[];
+    getRows(record: StoredRecord): SqlValue[][];
+  };
+  /**
+   * Records whose field has one of the listed values are open work, which the first sync loads before it
+   * shows the app; the rest is history. Without this property, the whole collection is loaded first.
+   */
+  openFilters?: [field: string, values: string[]][];
+}

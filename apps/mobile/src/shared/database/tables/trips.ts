@@ -1,0 +1,60 @@
+import {
+  type Aggregate,
+  type AggregateBankAccount,
+  type Driver,
+  formatReference,
+  normalizeSearchText,
+  sumNumbers,
+  type Trip,
+} from '@eixo/domain';
+
+import type { TableDefinition } from '../tableDefinition';
+
+export const trips: TableDefinition<Trip> = {
+  columns: {
+    number: (trip) => trip.number,
+    status: (trip) => trip.status,
+    planned_date: (trip) => trip.plannedDate,
+    started_date: (trip) => trip.startedDate,
+    delivered_date: (trip) => trip.deliveredDate,
+    vehicle_id: (trip) => trip.vehicleId,
+    driver_id: (trip) => trip.driverId,
+    aggregate_id: (trip) => trip.aggregateId,
+    total_km: (trip) => sumNumbers(trip.stops.map((stop) => stop.legKm)),
+    awaits_settlement: (trip) =>
+      Number(trip.status === 'closed' && trip.aggregateId !== null && !trip.settledAt),
+  },
+  indexes: [
+    'planned_date, number, search_text',
+    'status, planned_date, number',
+    'started_date, status',
+    'delivered_date, vehicle_id, total_km',
+    'vehicle_id, planned_date',
+    'driver_id, planned_date',
+    'aggregate_id, planned_date',
+    'awaits_settlement',
+  ],
+  getSearchTerms: (trip) => [
+    formatReference('trips', trip.number),
+    trip.vehiclePlate,
+    trip.driverName,
+    trip.aggregateName,
+    ...trip.stops.map((stop) => stop.place),
+  ],
+  openFilters: [['status', ['planned', 'started', 'delivered']]],
+};
+
+const people: TableDefinition<Aggregate | Driver> = {
+  columns: {
+    archived: (person) => Number(person.archived),
+    sort_name: (person) => normalizeSearchText(person.name),
+  },
+  indexes: ['archived, sort_name'],
+  getSearchTerms: (person) => [person.name, person.taxId],
+};
+
+export const aggregates: TableDefinition<Aggregate> = people;
+
+export const drivers: TableDefinition<Driver> = people;
+
+export const aggregateBankAccounts: TableDefinition<AggregateBankAccount> = {};

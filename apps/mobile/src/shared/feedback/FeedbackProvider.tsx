@@ -1,0 +1,115 @@
+import { radii, spacing } from '@eixo/design-tokens';
+import { createContext, type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { useRequiredContext } from '../services/useRequiredContext';
+import { ButtonRow, Sheet, Text } from '../ui';
+
+const MESSAGE_DURATION_MS = 4_000;
+const ACTIONABLE_MESSAGE_DURATION_MS = 10_000;
+
+/** Keeps the snackbar above a bottom bar or the tab bar. */
+const SNACKBAR_BOTTOM_OFFSET = 76;
+
+interface Message {
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+export interface Confirmation {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface Feedback {
+  showMessage(text: string, action?: Message['action']): void;
+  /** Resolves to `false` when the user cancels or dismisses. */
+  confirm(confirmation: Confirmation): Promise<boolean>;
+}
+
+const FeedbackContext = createContext<Feedback | null>(null);
+
+export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const [message, setMessage] = useState<Message | null>(null);
+  const [request, setRequest] = useState<(Confirmation & { resolve(isConfirmed: boolean): void }) | null>(
+    null,
+  );
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      showMessage: (text, action) => setMessage({ text, action }),
+      confirm: (confirmation) => {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
+      },
+    }),
+    [],
+  );
+
+  const answer = (isConfirmed: boolean): void => {
+    request?.resolve(isConfirmed);
+    setRequest(null);
+  };
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {request && (
+        <Sheet
+          title={request.title}
+          onDismiss={() => answer(false)}
+          footer={
+            <ButtonRow
+              buttons={[
+                {
+                  label: request.cancelLabel ?? t('common.actions.back'),
+                  variant: 'secondary',
+                  onPress: () => answer(false),
+                },
+                {
+                  label: request.confirmLabel,
+                  variant: request.isDestructive ? 'danger' : 'primary',
+                  onPress: () => answer(true),
+                },
+              ]}
+            />
+          }
+        >
+          <Text color="muted">{request.message}</Text>
+        </Sheet>
+      )}
+      {message && (
+        <Portal>
+          <Snackbar
+            key={message.text}
+            visible
+            action={message.action}
+            duration={message.action ? ACTIONABLE_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS}
+            onDismiss={() => setMessage(null)}
+            pointerEvents={message.action ? 'box-none' : 'none'}
+            wrapperStyle={styles.snackbarWrapper}
+            style={styles.snackbar}
+          >
+            {message.text}
+          </Snackbar>
+        </Portal>
+      )}
+    </FeedbackContext>
+  );
+}
+
+export function useFeedback(): Feedback {
+  return useRequiredContext(FeedbackContext, 'FeedbackProvider');
+}
+
+const styles = StyleSheet.create({
+  snackbarWrapper: { bottom: SNACKBAR_BOTTOM_OFFSET, paddingHorizontal: spacing.md },
+  snackbar: { borderRadius: radii.control },
+});

@@ -1,0 +1,3 @@
+export * from './ActionError';
+export * from './FeedbackProvider';
+export * from './useAction';

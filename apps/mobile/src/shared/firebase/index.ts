@@ -1,0 +1,6 @@
+export * from './createFirebaseClients';
+export * from './errors';
+export * from './requests';
+export * from './snapshots';
+export * from './token';
+export * from './transaction';

@@ -1,0 +1,43 @@
+export const auth = {
+  tagline: 'From quote to payment, on one phone.',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  backToSignIn: 'Back to sign in',
+  signIn: {
+    title: 'Welcome back',
+    submit: 'Sign in',
+    createAccount: 'Create an account',
+    forgotPassword: 'Forgot your password?',
+  },
+  signUp: {
+    title: 'Create your account',
+    subtitle: 'If you were invited, use the address that received the invitation.',
+    submit: 'Create account',
+  },
+  reset: {
+    title: 'Reset your password',
+    subtitle: 'We’ll e-mail you a link to choose a new one.',
+    submit: 'Send link',
+    sent: 'If {{email}} has an account, the link is on its way.',
+  },
+  company: {
+    title: 'Set up your company',
+    subtitle: 'You’ll be its manager, and can invite your team later.',
+    userName: 'Your name',
+    companyName: 'Company name',
+    taxId: 'Tax ID (CNPJ)',
+    submit: 'Create company',
+  },
+  deactivated: { title: 'Your access is turned off', hint: 'Ask your company’s manager to turn it back on.' },
+  errors: {
+    accountDisabled: 'This account is disabled.',
+    alreadyMember: 'This account already belongs to a company.',
+    emailInUse: 'This e-mail already has an account. Sign in instead.',
+    passwordTooShort: 'Use at least 8 characters.',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+    wrongCredentials: 'Wrong e-mail or password.',
+  },
+};

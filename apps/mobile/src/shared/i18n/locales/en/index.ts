@@ -1,0 +1,15 @@
+export { auth } from './auth';
+export { common } from './common';
+export { conferences } from './conferences';
+export { customers } from './customers';
+export { finance } from './finance';
+export { fiscal } from './fiscal';
+export { fleet } from './fleet';
+export { home } from './home';
+export { invoices } from './invoices';
+export { loads } from './loads';
+export { quotes } from './quotes';
+export { reports } from './reports';
+export { sefaz } from './sefaz';
+export { team } from './team';
+export { trips } from './trips';

@@ -1,0 +1,3 @@
+import type { conferences as english } from '../en/conferences';
+
+export const conferences: typeof english = { errors: {} };

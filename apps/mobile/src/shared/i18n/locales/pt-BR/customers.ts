@@ -1,0 +1,40 @@
+import type { customers as english } from '../en/customers';
+
+export const customers: typeof english = {
+  new: 'Novo cliente',
+  edit: 'Editar cliente',
+  save: 'Salvar cliente',
+  saved: 'Cliente salvo',
+  list: {
+    title: 'Clientes',
+    searchPlaceholder: 'Nome, CNPJ ou cidade',
+    emptyTitle: 'Nenhum cliente ainda',
+    emptyHint: 'Cadastre as empresas para as quais você transporta.',
+    archivedTitle: 'Nada arquivado',
+    archivedHint: 'Clientes arquivados mantêm o histórico e aparecem aqui.',
+  },
+  sections: { billing: 'Contato e cobrança', fiscal: 'Para documentos fiscais' },
+  fields: {
+    name: 'Nome',
+    taxId: 'CNPJ ou CPF',
+    city: 'Cidade',
+    email: 'E-mail',
+    phone: 'Telefone',
+    paymentTerms: 'Prazo de pagamento',
+    daysUnit: 'dias',
+    stateRegistration: 'Inscrição estadual',
+  },
+  detail: {
+    title: 'Cliente',
+    archived: 'Arquivado',
+    newQuote: 'Nova cotação',
+    openBalance: 'Saldo em aberto',
+    overdue: 'Vencido',
+    loads: 'Cargas',
+    address: 'Endereço',
+    recentLoads: 'Cargas recentes',
+    recentQuotes: 'Cotações recentes',
+    dayCount_one: '{{count}} dia',
+    dayCount_other: '{{count}} dias',
+  },
+};

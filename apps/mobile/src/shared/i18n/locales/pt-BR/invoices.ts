@@ -1,0 +1,3 @@
+import type { invoices as english } from '../en/invoices';
+
+export const invoices: typeof english = { errors: {} };

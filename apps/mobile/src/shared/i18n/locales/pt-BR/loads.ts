@@ -1,0 +1,3 @@
+import type { loads as english } from '../en/loads';
+
+export const loads: typeof english = { errors: {} };

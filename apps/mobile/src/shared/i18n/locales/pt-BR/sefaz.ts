@@ -1,0 +1,3 @@
+import type { sefaz as english } from '../en/sefaz';
+
+export const sefaz: typeof english = { errors: {} };

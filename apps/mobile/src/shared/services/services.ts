@@ -1,0 +1,63 @@
+import type { AppSchema } from '@nozbe/watermelondb';
+import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+import type { ComponentType } from 'react';
+
+import type { CaptureService } from './capture';
+import type { DocumentService } from './documents';
+import type { LocationService } from './location';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export interface DatabaseOptions {
+  dbName: string;
+  schema: AppSchema;
+  migrations?: SchemaMigrations;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Connectivity {
+  isOnline(): boolean;
+  /** Calls `listener` when `isOnline()` changes. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}
+
+export interface DatePickerProps {
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onSelect(date: string): void;
+  onDismiss(): void;
+}
+
+/** What the session, sync and write code needs. None of it depends on React. */
+export interface DataServices {
+  firebase: FirebaseClients;
+  createDatabaseAdapter(options: DatabaseOptions): DatabaseAdapter;
+  storage: KeyValueStorage;
+  connectivity: Connectivity;
+  clock: { now(): Date };
+  createId(): string;
+}
+
+/** Everything that the app reaches outside its own code. The entry point supplies it. */
+export interface Services extends DataServices {
+  /** Mounted while the user picks a date. */
+  DatePicker: ComponentType<DatePickerProps>;
+  documents: DocumentService;
+  location: LocationService;
+  capture: CaptureService;
+  openAppSettings(): Promise<void>;
+}

@@ -1,0 +1,114 @@
+import type { User } from '@eixo/domain';
+import { onAuthStateChanged } from 'firebase/auth';
+import { doc, onSnapshot } from 'firebase/firestore';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import { CacheDatabase } from '../database';
+import { readSnapshot } from '../firebase';
+import type { DataServices } from '../services/services';
+import { Workspace } from './Workspace';
+
+/** Holds the `users` record for whose company and role the cache on this phone was built. */
+const CACHED_USER_KEY = 'eixo.cachedUser';
+
+const LISTENER_RETRY_DELAY_MS = 5_000;
+
+export type SessionState =
+  | { status: 'starting' | 'signedOut' | 'loadingUser' | 'needsCompany' | 'deactivated' }
+  | { status: 'ready'; user: User; workspace: Workspace };
+
+/** Follows the signed-in account and its `users` document, and opens the workspace that they allow. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({ status: 'starting' }));
+
+  private readonly runExclusively = pLimit(1);
+  private stopFollowingAccount = (): void => {};
+  private stopFollowingUser = (): void => {};
+
+  constructor(private readonly services: DataServices) {}
+
+  start(): void {
+    this.stopFollowingAccount = onAuthStateChanged(this.services.firebase.auth, (account) => {
+      void this.runExclusively(() => this.applyAccount(account?.uid ?? null));
+    });
+  }
+
+  stop(): Promise<void> {
+    this.stopFollowingAccount();
+    return this.runExclusively(() => {
+      this.stopFollowingUser();
+      this.getWorkspace()?.stop();
+    });
+  }
+
+  private async applyAccount(userId: string | null): Promise<void> {
+    this.stopFollowingUser();
+    const cachedUser = await this.readCachedUser();
+
+    // The cached user opens the app without a network.
+    if (cachedUser?.id === userId) await this.openWorkspace(cachedUser);
+    else await this.eraseCache(userId ? 'loadingUser' : 'signedOut');
+
+    if (userId) this.followUser(userId);
+  }
+
+  private followUser(userId: string): void {
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = onSnapshot(
+      doc(this.services.firebase.firestore, 'users', userId),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (snapshot.metadata.fromCache) return;
+        void this.runExclusively(() => this.applyUser(userId, readSnapshot<User>(snapshot)?.data ?? null));
+      },
+      () => {
+        retryTimer = setTimeout(() => this.followUser(userId), LISTENER_RETRY_DELAY_MS);
+      },
+    );
+    this.stopFollowingUser = () => {
+      unsubscribe();
+      clearTimeout(retryTimer);
+    };
+  }
+
+  private async applyUser(userId: string, user: User | null): Promise<void> {
+    if (this.services.firebase.auth.currentUser?.uid !== userId) return;
+    if (!user?.active) return this.eraseCache(user ? 'deactivated' : 'needsCompany');
+
+    const workspace = this.getWorkspace();
+    const hasSameAccess = workspace?.role === user.role && workspace.actor.companyId === user.companyId;
+    if (!hasSameAccess) await this.eraseCache('loadingUser');
+    await this.services.storage.setItem(CACHED_USER_KEY, JSON.stringify(user));
+
+    if (hasSameAccess) this.state.setState({ status: 'ready', user, workspace }, true);
+    else await this.openWorkspace(user);
+  }
+
+  private async openWorkspace(user: User): Promise<void> {
+    this.getWorkspace()?.stop();
+    const workspace = new Workspace(this.services, user);
+    await workspace.start();
+    this.state.setState({ status: 'ready', user, workspace }, true);
+  }
+
+  private async eraseCache(nextStatus: Exclude<SessionState['status'], 'ready'>): Promise<void> {
+    const workspace = this.getWorkspace();
+    workspace?.stop();
+    this.state.setState({ status: nextStatus }, true);
+
+    const cachedUser = await this.readCachedUser();
+    if (!cachedUser) return;
+    await (workspace?.cache ?? new CacheDatabase(this.services, cachedUser.id)).erase();
+    await this.services.storage.removeItem(CACHED_USER_KEY);
+  }
+
+  private async readCachedUser(): Promise<User | null> {
+    return JSON.parse((await this.services.storage.getItem(CACHED_USER_KEY)) ?? 'null');
+  }
+
+  private getWorkspace(): Workspace | null {
+    const state = this.state.getState();
+    return state.status === 'ready' ? state.workspace : null;
+  }
+}

@@ -1,0 +1,149 @@
+import { canRead, type DomainError, PERMISSIONS, type RecordPath, type User } from '@eixo/domain';
+import { doc, getDocFromServer } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
+
+import {
+  CACHED_COLLECTIONS,
+  type CacheDatabase,
+  type CachedCollection,
+  isCachedCollection,
+  type VersionedDocument,
+} from '../database';
+import { readSnapshot, refreshToken, sendRequest, toDomainError } from '../firebase';
+import type { DataServices } from '../services/services';
+import { CollectionSync, type SyncRun } from './CollectionSync';
+
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export type Member = Pick<User, 'id' | 'companyId' | 'role'>;
+
+export interface SyncStatus {
+  /** The first sync has loaded the open records, so screens can be shown. */
+  hasOpenRecords: boolean;
+  isHistoryComplete: boolean;
+  /** History records loaded since the app started. */
+  historyRecordCount: number;
+  /** Why the last run stopped. A retry is scheduled while it is set. */
+  error: DomainError | null;
+}
+
+/** Copies what `member` may read from Firestore to the cache, and restarts after a failure or reconnect. */
+export class SyncEngine {
+  readonly status = createStore<SyncStatus>(() => ({
+    hasOpenRecords: false,
+    isHistoryComplete: false,
+    historyRecordCount: 0,
+    error: null,
+  }));
+
+  private readonly collections: CachedCollection[];
+  private controller = new AbortController();
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private unsubscribeFromConnectivity: (() => void) | null = null;
+
+  constructor(
+    private readonly services: DataServices,
+    private readonly cache: CacheDatabase,
+    private readonly member: Member,
+  ) {
+    this.collections = CACHED_COLLECTIONS.filter((collection) => canRead(member.role, collection));
+  }
+
+  /** Resolves once the stored status is read. The sync continues in the background. */
+  async start(): Promise<void> {
+    this.status.setState((await this.cache.readState<Partial<SyncStatus>>('status')) ?? {});
+    this.unsubscribeFromConnectivity = this.services.connectivity.subscribe(() => void this.restart());
+    void this.restart();
+  }
+
+  stop(): void {
+    this.unsubscribeFromConnectivity?.();
+    this.unsubscribeFromConnectivity = null;
+    this.abortRun();
+  }
+
+  /** Resolves when every collection has caught up or the run has failed; `status.error` tells which. */
+  async restart(): Promise<void> {
+    this.abortRun();
+    if (!this.unsubscribeFromConnectivity || !this.services.connectivity.isOnline()) return;
+
+    this.controller = new AbortController();
+    const { signal } = this.controller;
+    const onError = (error: unknown): void => {
+      if (!signal.aborted) this.scheduleRetry(error);
+    };
+    await this.runSync(signal, onError).catch(onError);
+  }
+
+  /** Reads `paths` from the server into the cache, without waiting for the listeners. */
+  async refetchRecords(paths: RecordPath[]): Promise<void> {
+    await Promise.all(
+      paths.map(async ({ collection, id }) => {
+        const isOwnRecord = PERMISSIONS[collection].readOwn && id === this.member.id;
+        if (!isCachedCollection(collection) || !(isOwnRecord || canRead(this.member.role, collection)))
+          return;
+        const reference = doc(this.services.firebase.firestore, collection, id);
+        const snapshot = await sendRequest(this.services, () => getDocFromServer(reference));
+        const document = readSnapshot<VersionedDocument['data']>(snapshot);
+        if (document) await this.cache.storeDocuments(collection, [document]);
+      }),
+    );
+  }
+
+  private async runSync(signal: AbortSignal, onError: SyncRun['onError']): Promise<void> {
+    const tokenIssuedAtMs = await refreshToken(this.services, this.member);
+    const tokenReceivedAt = performance.now();
+    const run: SyncRun = {
+      firestore: this.services.firebase.firestore,
+      cache: this.cache,
+      companyId: this.member.companyId,
+      signal,
+      onError,
+      getServerTimeMs: () => tokenIssuedAtMs + Math.floor(performance.now() - tokenReceivedAt),
+    };
+    const collectionSyncs = this.collections.map((collection) => new CollectionSync(run, collection));
+    signal.addEventListener('abort', () =>
+      collectionSyncs.forEach((collectionSync) => collectionSync.stopListening()),
+    );
+
+    await Promise.all(collectionSyncs.map((collectionSync) => collectionSync.loadOpenRecords()));
+    await this.saveStatus({ hasOpenRecords: true });
+    await Promise.all(collectionSyncs.map((collectionSync) => collectionSync.followChanges()));
+    this.status.setState({ error: null });
+    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+    this.loadHistory(collectionSyncs).catch(onError);
+  }
+
+  private async loadHistory(collectionSyncs: CollectionSync[]): Promise<void> {
+    const onPage = (recordCount: number): void =>
+      this.status.setState((status) => ({ historyRecordCount: status.historyRecordCount + recordCount }));
+    // A checker works only on open loads.
+    if (this.member.role !== 'checker') {
+      for (const collectionSync of collectionSyncs) await collectionSync.loadHistory({ onPage });
+    }
+    await this.saveStatus({ isHistoryComplete: true });
+  }
+
+  private async saveStatus(changes: Partial<SyncStatus>): Promise<void> {
+    const { hasOpenRecords, isHistoryComplete } = { ...this.status.getState(), ...changes };
+    await this.cache.storeDocuments('companies', [], {
+      state: { status: { hasOpenRecords, isHistoryComplete } },
+    });
+    this.status.setState(changes);
+  }
+
+  private scheduleRetry(error: unknown): void {
+    this.abortRun();
+    this.status.setState({ error: toDomainError(error) });
+    this.retryTimer = setTimeout(() => void this.restart(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  private abortRun(): void {
+    this.controller.abort();
+    clearTimeout(this.retryTimer);
+  }
+}

@@ -1,0 +1,86 @@
+import { radii, spacing } from '@eixo/design-tokens';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { defineStyles } from '../theme';
+import { IconButton } from './Button';
+import { Column, Inline } from './layout';
+import { Text } from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onDismiss(): void;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen's height and leaves scrolling to `children`, for a virtualized list. */
+  isList?: boolean;
+}
+
+/** A bottom sheet, shown while it is mounted. Its content is outside the route, so route hooks do not work in it. */
+export function Sheet({ title, onDismiss, header, footer, isList, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useEffect(() => () => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.actions.close')}
+        style={styles.modal}
+        contentContainerStyle={[styles.container, isList && styles.fill]}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          role="dialog"
+          aria-label={title}
+          style={[styles.sheet, isList && styles.fill]}
+        >
+          <Inline style={styles.titleRow}>
+            <Text role="heading" variant="title" fill>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
+          </Inline>
+          {header && <Column style={styles.header}>{header}</Column>}
+          {isList ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          <Column style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</Column>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xl },
+  container: { flexShrink: 1 },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: palette.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  fill: { flex: 1 },
+  titleRow: {
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs, gap: spacing.md },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+}));

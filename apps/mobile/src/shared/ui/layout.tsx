@@ -1,0 +1,39 @@
+import { spacing } from '@eixo/design-tokens';
+import type { ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { usePalette } from '../theme';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof spacing | 'none';
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the remaining space of its parent. */
+  fill?: boolean;
+}
+
+export function Column({ gap = 'md', align, justify, fill, style, ...props }: LayoutProps): ReactNode {
+  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify };
+  return <View {...props} style={[layout, fill && { flex: 1, minWidth: 0 }, style]} />;
+}
+
+export function Inline({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: LayoutProps & { wrap?: boolean }): ReactNode {
+  return (
+    <Column
+      {...props}
+      gap={gap}
+      align={align}
+      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+    />
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: usePalette().border }} />;
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+
+import { ActionError, type InlineAction } from '@/shared/feedback';
+import { FieldOrder, type Form, isSaveNavigation, useDiscardConfirmation } from '@/shared/form';
+import { ButtonRow } from '@/shared/ui';
+
+import { Screen, type ScreenProps } from './Screen';
+
+interface FormScreenProps<Values extends FieldValues> extends Omit<ScreenProps, 'bottomBar'> {
+  form: Form<Values>;
+  /** One or two; the last is the primary one. Leave with `leaveSavedForm` once the action has saved. */
+  submits: { label: string; action: InlineAction }[];
+  /** Shown above the buttons, such as a live total. */
+  summary?: ReactNode;
+}
+
+export function FormScreen<Values extends FieldValues>({
+  form,
+  submits,
+  summary,
+  children,
+  ...screen
+}: FormScreenProps<Values>): ReactNode {
+  const isSubmitting = submits.some(({ action }) => action.isRunning);
+  const failedSubmit = submits.find(({ action }) => action.error);
+  return (
+    <Screen
+      {...screen}
+      bottomBar={
+        <>
+          {failedSubmit && !isSubmitting && <ActionError action={failedSubmit.action} />}
+          {summary}
+          <ButtonRow
+            buttons={submits.map(({ label, action }, index) => ({
+              label,
+              variant: index === submits.length - 1 ? 'primary' : 'secondary',
+              isLoading: action.isRunning,
+              onPress: () => void (isSubmitting || action.run()),
+            }))}
+          />
+        </>
+      }
+    >
+      <UnsavedChangesGuard control={form.control} />
+      <FieldOrder>{children}</FieldOrder>
+    </Screen>
+  );
+}
+
+/** A component of its own, so that a change of `isDirty` does not render the form. */
+function UnsavedChangesGuard<Values extends FieldValues>({
+  control,
+}: {
+  control: Control<Values>;
+}): ReactNode {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const { isDirty } = useFormState({ control });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSaveNavigation(control) || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+  return null;
+}
