@@ -1,0 +1,14 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import type { FirebaseClients } from '@/shared/services';
+
+import { PORTS } from './environment';
+
+export function connectEmulators(firebase: FirebaseClients, host: string, ports = PORTS): FirebaseClients {
+  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+  connectFunctionsEmulator(firebase.functions, host, ports.functions);
+  return firebase;
+}

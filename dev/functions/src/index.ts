@@ -1,0 +1,4 @@
+import { createFunctions } from '../../../apps/functions/src/createFunctions';
+import { createDevDependencies } from './createDevDependencies';
+
+module.exports = createFunctions(createDevDependencies());

@@ -1,0 +1,3 @@
+import type { CaptureService } from '@/shared/services';
+
+export const browserCapture: CaptureService = {};

@@ -1,0 +1,52 @@
+import { screen } from 'expo-router/testing-library';
+
+import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { TestCompany } from '../support/testCompany';
+
+async function fillCustomerForm() {
+  await fillField('Name', 'Grãos do Vale');
+  await fillField('Tax ID', '12.345.678/0001-95');
+  await fillField('City', 'Uberaba, MG');
+}
+
+test('a save that fails offline keeps the form, and succeeds after a reconnect', async () => {
+  const company = await TestCompany.create();
+  const { connectivity } = await renderApp(company.manager, '/customers/new');
+  await fillCustomerForm();
+  connectivity.setOnline(false);
+  await pressButton('Save customer');
+  await screen.findByText('Connect to continue.');
+
+  connectivity.setOnline(true);
+  await pressButton('Retry');
+
+  await screen.findByText('Open balance');
+  expect(await company.list('customers')).toMatchObject([{ name: 'Grãos do Vale', taxId: '12345678000195' }]);
+});
+
+test('leaving a changed form asks first', async () => {
+  const company = await TestCompany.create();
+  await renderApp(company.manager, '/customers/new');
+  await fillCustomerForm();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('deleting a customer with a load offers archiving', async () => {
+  const company = await TestCompany.create();
+  const customer = await company.add('customers');
+  await company.add('loads', { customerId: customer.id });
+  await renderApp(company.manager, `/customers/${customer.id}`);
+  await pressButton('More actions');
+  await pressButton('Delete');
+  await screen.findByText('Delete Móveis Aurora?');
+  await pressButton('Delete');
+
+  await screen.findByText('Móveis Aurora is in use');
+  await pressButton('Archive');
+
+  await screen.findByText('Móveis Aurora archived');
+  expect(await company.read('customers', customer.id)).toMatchObject({ archived: true });
+});

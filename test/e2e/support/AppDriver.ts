@@ -1,0 +1,64 @@
+import { expect, type Locator, type Page, test as baseTest } from '@playwright/test';
+
+import { TEST_PASSWORD } from '../../support/testCompany';
+
+/** Drives the preview as a user does. Covered screens stay in the page, so every locator takes the last visible match. */
+export class AppDriver {
+  readonly consoleErrors: string[] = [];
+
+  constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.consoleErrors.push(error.message));
+    page.on('console', (message) => {
+      // The browser itself logs each refused or offline request.
+      const isNetworkLog = /Failed to load resource|Could not reach Cloud Firestore/.test(message.text());
+      if (message.type() === 'error' && !isNetworkLog) this.consoleErrors.push(message.text());
+    });
+  }
+
+  /** Works in either language. */
+  async signIn(user: { email: string }, password = TEST_PASSWORD): Promise<void> {
+    await this.page.goto('/');
+    await this.fill('E-mail', user.email);
+    await this.page.locator('input[type=password]').fill(password);
+    await this.page.keyboard.press('Enter');
+    await this.page.getByTestId('tab-bar').waitFor({ timeout: 60_000 });
+  }
+
+  /** Opens `href` as a deep link does, without reloading the app. */
+  async open(href: string): Promise<void> {
+    await this.page.evaluate((target) => window.openRoute(target), href);
+  }
+
+  press(name: string | RegExp, role: 'button' | 'tab' | 'switch' = 'button'): Promise<void> {
+    return this.page.getByRole(role, { name, exact: true }).last().click();
+  }
+
+  fill(label: string, text: string): Promise<void> {
+    return this.page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
+  }
+
+  async pickDate(label: string, date: string): Promise<void> {
+    await this.press(new RegExp(`^${label}`));
+    await this.page.getByLabel('Date picker').fill(date);
+    await this.press('Done');
+  }
+
+  findText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  expectText(text: string | RegExp): Promise<void> {
+    return expect(this.findText(text)).toBeVisible();
+  }
+}
+
+/** Each test gets an `app`, and fails when the page logs an error. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: async ({ page }, provideFixture) => {
+    const app = new AppDriver(page);
+    await provideFixture(app);
+    expect(app.consoleErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,5 @@
+import type { CaptureService } from '@/shared/services';
+
+export function createFakeCapture(): CaptureService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationService } from '@/shared/services';
+
+export function createFakeLocation(): LocationService {
+  return {};
+}

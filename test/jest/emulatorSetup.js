@@ -1,0 +1,3 @@
+const { runCleanups } = require('../support/cleanups');
+
+afterEach(runCleanups);

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import type { User } from '@eixo/domain';
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import logger from '@nozbe/watermelondb/utils/common/logger';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
+
+import { createFirebaseClients } from '@/shared/firebase';
+import { Session } from '@/shared/session/Session';
+import type { Workspace } from '@/shared/session/Workspace';
+
+import { connectEmulators } from '../../dev/connectEmulators';
+import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../dev/environment';
+import { createFakeConnectivity } from '../fakes/device/fakeConnectivity';
+import { addCleanup } from './cleanups';
+import { TEST_PASSWORD } from './testCompany';
+import { waitUntil } from './waitUntil';
+
+logger.silence();
+
+/** The data services of one phone: its own Firebase app, SQLite files and storage. They outlive a `Session`. */
+export function createTestPhone() {
+  const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
+  const firebase = connectEmulators(createFirebaseClients(app, inMemoryPersistence), LOOPBACK_HOST);
+  const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'eixo-phone-'));
+  const storedValues = new Map<string, string>();
+
+  addCleanup(async () => {
+    await terminate(firebase.firestore);
+    await deleteApp(app);
+    rmSync(databaseDirectory, { recursive: true });
+  });
+
+  return {
+    firebase,
+    databaseDirectory,
+    createDatabaseAdapter: (options) =>
+      new SQLiteAdapter({ ...options, dbName: path.join(databaseDirectory, options.dbName) }),
+    storage: {
+      getItem: async (key: string) => storedValues.get(key) ?? null,
+      setItem: async (key: string, value: string) => void storedValues.set(key, value),
+      removeItem: async (key: string) => void storedValues.delete(key),
+    },
+    connectivity: createFakeConnectivity(),
+    clock: { now: () => new Date() },
+    createId: () => randomUUID(),
+  };
+}
+
+export type TestPhone = ReturnType<typeof createTestPhone>;
+
+export async function signInOnPhone(phone: TestPhone, user: Pick<User, 'email'>): Promise<void> {
+  await signInWithEmailAndPassword(phone.firebase.auth, user.email, TEST_PASSWORD);
+}
+
+/** Starts the app's data layer without screens. `session.stop()` followed by another call is an app restart. */
+export function startSession(phone: TestPhone): Session {
+  const session = new Session(phone);
+  session.start();
+  addCleanup(() => session.stop());
+  return session;
+}
+
+export function waitForWorkspace(session: Session): Promise<Workspace> {
+  return waitUntil(() => {
+    const state = session.state.getState();
+    return state.status === 'ready' && state.workspace.sync.status.getState().isHistoryComplete
+      ? state.workspace
+      : null;
+  });
+}
+
+/** Signs `user` in and resolves once the first sync is complete. */
+export async function openWorkspace(user: User, phone = createTestPhone()): Promise<Workspace> {
+  await signInOnPhone(phone, user);
+  return waitForWorkspace(startSession(phone));
+}
