@@ -1,4 +1,4 @@
-import { type CalendarDate, DomainError } from '../core';
+import { type CalendarDate, DomainError, normalizeSearchText } from '../core';
 import type { RecordFields, RecordTransaction } from '../records';
 import type { FinanceEntry } from './schemas';
 
@@ -30,8 +30,30 @@ export function getOpenBalanceCents(entry: FinanceEntry): number {
   return entry.status === 'cancelled' ? 0 : Math.max(0, entry.amountCents - entry.paidCents);
 }
 
+export function sumOpenBalanceCents(entries: readonly FinanceEntry[]): number {
+  return entries.reduce((totalCents, entry) => totalCents + getOpenBalanceCents(entry), 0);
+}
+
+export function sumAmountCents(items: readonly { amountCents: number }[]): number {
+  return items.reduce((totalCents, item) => totalCents + item.amountCents, 0);
+}
+
+export function isOpenEntry(entry: FinanceEntry): boolean {
+  return entry.status === 'open' || entry.status === 'partial';
+}
+
 export function isOverdue(entry: FinanceEntry, today: CalendarDate): boolean {
-  return (entry.status === 'open' || entry.status === 'partial') && entry.dueDate < today;
+  return isOpenEntry(entry) && entry.dueDate < today;
+}
+
+/** The date under which history lists a paid or cancelled entry. */
+export function getHistoryDate(entry: FinanceEntry): CalendarDate {
+  return entry.lastPaymentDate ?? entry.dueDate;
+}
+
+/** Equal for the entries of one customer, one aggregate or one typed name. It is safe in a route. */
+export function getPartyKey({ customerId, aggregateId, partyName }: FinanceEntry): string {
+  return customerId ?? aggregateId ?? `name-${normalizeSearchText(partyName).replace(/ /g, '-')}`;
 }
 
 export function buildEntryFields(entry: NewEntry): RecordFields<'financeEntries'> {

@@ -1,2 +1,4 @@
 export * from './entries';
+export * from './pix';
 export * from './schemas';
+export * from './tripResult';

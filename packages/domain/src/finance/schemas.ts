@@ -54,6 +54,7 @@ export const financeEntrySchema = recordSchema.extend({
   reminderAt: instantSchema.nullable(),
 });
 export type FinanceEntry = z.infer<typeof financeEntrySchema>;
+export type EntryKind = FinanceEntry['kind'];
 
 /** Immutable. A reversal has a negative `amountCents` and the id `<reversedPaymentId>-reversal`. */
 export const paymentSchema = recordSchema.extend({
@@ -75,3 +76,12 @@ export const collectionNoteSchema = recordSchema.extend({
   text: noteSchema.min(1, 'common.required'),
 });
 export type CollectionNote = z.infer<typeof collectionNoteSchema>;
+
+/** The entries that one transfer or one reminder covers. */
+export const MAX_ENTRIES_PER_REQUEST = 200;
+
+export const entryIdsSchema = z
+  .array(idSchema)
+  .min(1, 'finance.noEntrySelected')
+  .max(MAX_ENTRIES_PER_REQUEST, 'finance.tooManyEntries')
+  .overwrite((ids) => [...new Set(ids)]);

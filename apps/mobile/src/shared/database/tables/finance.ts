@@ -1,4 +1,12 @@
-import { type CollectionNote, type FinanceEntry, getOpenBalanceCents, type Payment } from '@eixo/domain';
+import {
+  type CollectionNote,
+  type FinanceEntry,
+  getHistoryDate,
+  getOpenBalanceCents,
+  getPartyKey,
+  isOpenEntry,
+  type Payment,
+} from '@eixo/domain';
 
 import type { TableDefinition } from '../tableDefinition';
 
@@ -6,12 +14,13 @@ export const financeEntries: TableDefinition<FinanceEntry> = {
   columns: {
     kind: (entry) => entry.kind,
     status: (entry) => entry.status,
-    is_open: (entry) => Number(entry.status === 'open' || entry.status === 'partial'),
+    is_open: (entry) => Number(isOpenEntry(entry)),
     due_date: (entry) => entry.dueDate,
-    last_payment_date: (entry) => entry.lastPaymentDate,
+    history_date: getHistoryDate,
     amount_cents: (entry) => entry.amountCents,
     paid_cents: (entry) => entry.paidCents,
     balance_cents: getOpenBalanceCents,
+    party_key: getPartyKey,
     customer_id: (entry) => entry.customerId,
     aggregate_id: (entry) => entry.aggregateId,
     load_id: (entry) => entry.loadId,
@@ -19,15 +28,16 @@ export const financeEntries: TableDefinition<FinanceEntry> = {
     vehicle_id: (entry) => entry.vehicleId,
   },
   indexes: [
-    'kind, is_open, due_date, balance_cents',
-    'kind, status, last_payment_date, paid_cents',
+    'kind, is_open, due_date, balance_cents, party_key, search_text',
+    'kind, status, history_date, paid_cents, search_text',
+    'party_key, kind, is_open, due_date',
     'kind, due_date, status, amount_cents, customer_id, vehicle_id, trip_id',
     'customer_id, is_open, due_date',
     'load_id',
     'trip_id',
     'vehicle_id, due_date',
   ],
-  getSearchTerms: (entry) => [entry.partyName, entry.reference, entry.description],
+  getSearchTerms: (entry) => [entry.partyName, entry.reference, entry.description, String(entry.amountCents)],
   openFilters: [['status', ['open', 'partial']]],
 };
 

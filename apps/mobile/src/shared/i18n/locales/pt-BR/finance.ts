@@ -1,3 +1,84 @@
 import type { finance as english } from '../en/finance';
 
-export const finance: typeof english = { errors: {} };
+export const finance: typeof english = {
+  kinds: {
+    receivable: 'A receber',
+    payable: 'A pagar',
+  },
+  kind: {
+    receivable: 'Conta a receber',
+    payable: 'Conta a pagar',
+  },
+  statuses: {
+    open: 'Em aberto',
+    partial: 'Parcial',
+    paid: 'Paga',
+    writtenOff: 'Baixada',
+    cancelled: 'Cancelada',
+  },
+  categories: {
+    freight: 'Frete',
+    aggregate: 'Agregado',
+    fuel: 'Combustível',
+    maintenance: 'Manutenção',
+    tolls: 'Pedágio',
+    payroll: 'Folha de pagamento',
+    taxes: 'Impostos',
+    insurance: 'Seguro',
+    rent: 'Aluguel',
+    other: 'Outros',
+  },
+  sources: {
+    manual: 'Lançamento manual',
+    load: 'Faturamento de carga',
+    advance: 'Adiantamento de viagem',
+    settlement: 'Saldo de frete',
+    withholding: 'Imposto retido',
+    service: 'Serviço em veículo',
+  },
+  entryCount_zero: 'nenhuma conta',
+  entryCount_one: '{{count}} conta',
+  entryCount_other: '{{count}} contas',
+  row: {
+    dueToday: 'Vence hoje',
+    daysLate_one: 'Há {{count}} dia',
+    daysLate_other: 'Há {{count}} dias',
+    dueOn: 'Vence {{date}}',
+    paidOf: '{{paid}} de {{amount}}',
+    reminded: 'cobrada em {{date}}',
+  },
+  trip: {
+    title: 'Resultado',
+    addCost: 'Lançar custo',
+    awaitsSettlement: 'Fazer o acerto do agregado',
+    revenue: 'Fretes das cargas',
+    result: 'Resultado da viagem',
+    loss: 'Prejuízo da viagem',
+    margin: 'Margem',
+    unpricedLoads_one: '{{count}} carga ainda está sem valor de frete.',
+    unpricedLoads_other: '{{count}} cargas ainda estão sem valor de frete.',
+  },
+  pix: {
+    keyKind: 'Tipo da chave Pix',
+    kinds: {
+      cpf: 'CPF',
+      cnpj: 'CNPJ',
+      phone: 'Celular',
+      email: 'E-mail',
+      random: 'Chave aleatória',
+    },
+    amount: 'Pix de {{amount}}',
+    qrCode: 'QR code do Pix',
+    copy: 'Copiar código Pix',
+    copied: 'Código Pix copiado',
+    setUpTitle: 'Receba por Pix',
+    setUpHint: 'Cadastre a chave Pix da empresa para ter QR code aqui e nas cobranças.',
+  },
+  settlement: {
+    receiptTitle: 'Recibo de acerto',
+  },
+  errors: {
+    entryCancelled: 'Esta conta foi cancelada.',
+    invalidPixKey: 'Esta não é uma chave válida do tipo escolhido.',
+  },
+};

@@ -1,0 +1,3 @@
+export * from './EntryRow';
+export * from './queries';
+export * from './status';

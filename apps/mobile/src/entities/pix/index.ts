@@ -1,0 +1,2 @@
+export * from './PixCard';
+export * from './PixKeyField';
