@@ -1,2 +1,4 @@
+export * from './fiscalText';
 export * from './missingFields';
+export * from './missingSettings';
 export * from './settings';

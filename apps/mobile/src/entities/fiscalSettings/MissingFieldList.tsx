@@ -1,0 +1,52 @@
+import { FISCAL_SETTING_SECTIONS, type FiscalSettingName, type MissingField } from '@eixo/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canOpenRoute } from '@/shared/navigation';
+import { useCurrentUser } from '@/shared/session';
+import { Icon, Row, RowGroup } from '@/shared/ui';
+
+/** These are obtained with an action on the record's detail screen, not typed into its form. */
+const DETAIL_SCREEN_FIELDS: MissingField['field'][] = ['transportDocument', 'ciot', 'loads'];
+
+function getFieldPath({ collection, id, field }: MissingField): string {
+  if (collection === 'companies') return '/company/details';
+  if (collection === 'fiscalSettings')
+    return `/company/fiscal/${FISCAL_SETTING_SECTIONS[field as FiscalSettingName]}`;
+  return DETAIL_SCREEN_FIELDS.includes(field) ? `/${collection}/${id}` : `/${collection}/${id}/edit`;
+}
+
+interface MissingFieldListProps {
+  fields: MissingField[];
+  /** Called before a link opens, such as to dismiss the sheet that holds the list. */
+  onNavigate?(): void;
+}
+
+/** What a tax document lacks, each with a link to the form that has the field. */
+export function MissingFieldList({ fields, onNavigate }: MissingFieldListProps): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  return (
+    <RowGroup>
+      {fields.map((missingField) => {
+        const { collection, id, field, recordName } = missingField;
+        const path = getFieldPath(missingField);
+        const canOpen = canOpenRoute(role, path);
+        const openForm = (): void => {
+          onNavigate?.();
+          router.push(path);
+        };
+        return (
+          <Row
+            key={`${collection}/${id}/${field}`}
+            leading={<Icon name="alert-circle" size={20} color="warning" />}
+            title={t(`sefaz.missingFields.${field}`)}
+            subtitle={canOpen ? recordName : t('sefaz.askManager', { recordName })}
+            onPress={canOpen ? openForm : undefined}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
