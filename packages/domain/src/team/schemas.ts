@@ -17,7 +17,7 @@ import {
 } from '../core';
 
 export const ROLES = ['manager', 'dispatcher', 'checker', 'fleet'] as const;
-export const roleSchema = z.enum(ROLES);
+export const roleSchema = z.enum(ROLES, 'common.required');
 export type Role = z.infer<typeof roleSchema>;
 
 /** Its `id` equals its `companyId`. */
@@ -69,7 +69,7 @@ export type Invitation = z.infer<typeof invitationSchema>;
 export const deletionRequestSchema = recordSchema.extend({
   userId: idSchema,
   requestedAt: instantSchema,
-  status: z.enum(['received', 'done']),
+  status: z.enum(['received', 'withdrawn', 'done']),
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 

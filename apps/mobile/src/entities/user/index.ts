@@ -1,0 +1,4 @@
+export * from './MemberRow';
+export * from './queries';
+export * from './useRoleChoices';
+export * from './useUserName';
