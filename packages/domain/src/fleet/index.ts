@@ -1,3 +1,6 @@
+export * from './fuel';
 export * from './maintenance';
 export * from './odometer';
+export * from './savePlan';
+export * from './saveVehicle';
 export * from './schemas';

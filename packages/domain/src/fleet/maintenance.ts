@@ -1,7 +1,9 @@
-import { type CalendarDate, countDaysBetween } from '../core';
+import { addCalendarDays, type CalendarDate, countDaysBetween } from '../core';
+import { calculateKmPerDay, type Odometer } from './odometer';
 import type { MaintenancePlan } from './schemas';
 
 const DUE_SOON_PROGRESS = 0.9;
+const MAX_FORECAST_DAYS = 3650;
 
 export type PlanStatus = 'ok' | 'dueSoon' | 'due';
 
@@ -16,4 +18,76 @@ export function getPlanStatus(plan: MaintenancePlan, odometerKm: number, today: 
   const progress = getPlanProgress(plan, odometerKm, today);
   if (progress >= 1) return 'due';
   return progress >= DUE_SOON_PROGRESS ? 'dueSoon' : 'ok';
+}
+
+export interface PlanState {
+  plan: MaintenancePlan;
+  status: PlanStatus;
+  progress: number;
+  /** What is left of the interval with the most progress. Negative once it has passed. */
+  remaining: { unit: 'km' | 'days'; amount: number };
+}
+
+function getRemainingInterval(
+  plan: MaintenancePlan,
+  odometerKm: number,
+  today: CalendarDate,
+): PlanState['remaining'] {
+  const remainingKm = plan.lastKm + (plan.everyKm ?? 0) - odometerKm;
+  const remainingDays = (plan.everyDays ?? 0) - countDaysBetween(plan.lastDate, today);
+  const isDistanceFirst =
+    plan.everyKm && (!plan.everyDays || remainingKm / plan.everyKm <= remainingDays / plan.everyDays);
+  return isDistanceFirst ? { unit: 'km', amount: remainingKm } : { unit: 'days', amount: remainingDays };
+}
+
+/** The state of each of a vehicle's `plans`, most urgent first. */
+export function listPlanStates(
+  plans: MaintenancePlan[],
+  odometerKm: number,
+  today: CalendarDate,
+): PlanState[] {
+  return plans
+    .map((plan) => ({
+      plan,
+      status: getPlanStatus(plan, odometerKm, today),
+      progress: getPlanProgress(plan, odometerKm, today),
+      remaining: getRemainingInterval(plan, odometerKm, today),
+    }))
+    .sort((first, second) => second.progress - first.progress);
+}
+
+export interface PlanForecast {
+  date: CalendarDate;
+  /** `date` comes from recent mileage, not from the plan's interval in days. */
+  isEstimate: boolean;
+}
+
+function estimateDateAtReading(
+  vehicle: Odometer,
+  odometerKm: number,
+  today: CalendarDate,
+): CalendarDate | null {
+  const kmPerDay = calculateKmPerDay(vehicle, today);
+  const lastReading = vehicle.odometerReadings.at(-1);
+  if (!kmPerDay || !lastReading) return null;
+  const dayCount = Math.ceil((odometerKm - vehicle.odometerKm) / kmPerDay);
+  if (dayCount > MAX_FORECAST_DAYS) return null;
+  const date = addCalendarDays(lastReading.date, dayCount);
+  return date > today ? date : today;
+}
+
+/** When the plan becomes due. `null` when it is due, or depends on a mileage that is not known. */
+export function forecastPlan(
+  plan: MaintenancePlan,
+  vehicle: Odometer,
+  today: CalendarDate,
+): PlanForecast | null {
+  if (getPlanStatus(plan, vehicle.odometerKm, today) === 'due') return null;
+  const fixedDate = plan.everyDays ? addCalendarDays(plan.lastDate, plan.everyDays) : null;
+  const estimatedDate = plan.everyKm
+    ? estimateDateAtReading(vehicle, plan.lastKm + plan.everyKm, today)
+    : null;
+  if (estimatedDate && (!fixedDate || estimatedDate < fixedDate))
+    return { date: estimatedDate, isEstimate: true };
+  return fixedDate ? { date: fixedDate, isEstimate: false } : null;
 }

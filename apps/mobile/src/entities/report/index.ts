@@ -1,0 +1,2 @@
+export type { LedgerScope } from './ledger';
+export * from './queries';

@@ -1,0 +1,210 @@
+import {
+  addCalendarDays,
+  AGING_BUCKETS,
+  type AgingBucket,
+  calculateCentsPerKm,
+  type CalendarDate,
+  type FinanceEntry,
+  getAgingDueDates,
+  listElapsedDates,
+  QUOTE_OUTCOMES,
+  type QuoteOutcome,
+  type ReportPeriod,
+  splitPeriodByMonth,
+  sumNumbers,
+} from '@eixo/domain';
+
+import { type CacheDatabase, defineQuery, type Sql, sql } from '@/shared/database';
+
+import { LEDGER_VEHICLE_ID, type LedgerScope, selectLedger } from './ledger';
+
+const COMPANY_COST_DAY_COUNT = 90;
+
+/** Runs a query whose columns are `name` and `total`. */
+async function selectTotals(cache: CacheDatabase, query: Sql): Promise<Map<string, number>> {
+  const rows = await cache.selectRows<{ name: string; total: number }>(query);
+  return new Map(rows.map(({ name, total }) => [name, total]));
+}
+
+export interface MonthResult extends ReportPeriod {
+  revenueCents: number;
+  costCents: number;
+}
+
+export const listMonthResults = defineQuery(
+  'listMonthResults',
+  ['financeEntries', 'payments'],
+  async (cache, scope: LedgerScope): Promise<MonthResult[]> => {
+    // Grouping by date first follows the index order, which leaves only one row a day to sort.
+    const sumByMonth = (kind: FinanceEntry['kind']): Promise<Map<string, number>> =>
+      selectTotals(
+        cache,
+        sql`
+        SELECT substr(date, 1, 7) AS name, SUM(day_cents) AS total
+        FROM (SELECT date, SUM(amount_cents) AS day_cents FROM (${selectLedger(kind, scope)}) GROUP BY date)
+        GROUP BY name`,
+      );
+    const [revenues, costs] = await Promise.all([sumByMonth('receivable'), sumByMonth('payable')]);
+    return splitPeriodByMonth(scope).map((month) => ({
+      ...month,
+      revenueCents: revenues.get(month.startDate.slice(0, 7)) ?? 0,
+      costCents: costs.get(month.startDate.slice(0, 7)) ?? 0,
+    }));
+  },
+);
+
+export interface DayTripCount {
+  date: CalendarDate;
+  tripCount: number;
+}
+
+export function matchStartedTrips({ startDate, endDate }: ReportPeriod): Sql {
+  return sql`started_date BETWEEN ${startDate} AND ${endDate} AND status <> 'cancelled'`;
+}
+
+export const listDayTripCounts = defineQuery(
+  'listDayTripCounts',
+  ['trips'],
+  async (cache, { today, ...period }: ReportPeriod & { today: CalendarDate }): Promise<DayTripCount[]> => {
+    const counts = await selectTotals(
+      cache,
+      sql`
+      SELECT started_date AS name, COUNT(*) AS total FROM trips
+      WHERE ${matchStartedTrips(period)} GROUP BY started_date`,
+    );
+    return listElapsedDates(period, today).map((date) => ({ date, tripCount: counts.get(date) ?? 0 }));
+  },
+);
+
+export interface AgingTotal {
+  bucket: AgingBucket;
+  entryCount: number;
+  balanceCents: number;
+}
+
+export function matchAgingBucket(bucket: AgingBucket, today: CalendarDate): Sql {
+  const { startDate, endDate } = getAgingDueDates(bucket, today);
+  return sql`kind = 'receivable' AND is_open = 1 AND due_date BETWEEN ${startDate} AND ${endDate}`;
+}
+
+export const listAgingTotals = defineQuery(
+  'listAgingTotals',
+  ['financeEntries'],
+  async (cache, { today }: { today: CalendarDate }): Promise<AgingTotal[]> => {
+    const totals = AGING_BUCKETS.map((bucket) =>
+      cache.selectRows<AgingTotal>(sql`
+        SELECT ${bucket} AS bucket, COUNT(*) AS entryCount, IFNULL(SUM(balance_cents), 0) AS balanceCents
+        FROM financeEntries WHERE ${matchAgingBucket(bucket, today)}`),
+    );
+    return (await Promise.all(totals)).flat();
+  },
+);
+
+export interface VehicleCost {
+  vehicleId: string;
+  plate: string;
+  costCents: number;
+  distanceKm: number;
+  centsPerKm: number | null;
+}
+
+/** Vehicles with a cost or a delivered trip in the period, highest cost per km first. */
+export const listVehicleCosts = defineQuery(
+  'listVehicleCosts',
+  ['financeEntries', 'payments', 'trips', 'vehicles'],
+  async (cache, scope: LedgerScope): Promise<VehicleCost[]> => {
+    const [vehicles, costs, distances] = await Promise.all([
+      cache.selectRows<{ vehicleId: string; plate: string }>(
+        sql`SELECT id AS vehicleId, plate FROM vehicles ORDER BY plate`,
+      ),
+      selectTotals(
+        cache,
+        sql`
+        SELECT ${LEDGER_VEHICLE_ID} AS name, SUM(amount_cents) AS total
+        FROM (${selectLedger('payable', scope)}) AS ledger GROUP BY name`,
+      ),
+      selectTotals(
+        cache,
+        sql`
+        SELECT vehicle_id AS name, ROUND(SUM(total_km), 3) AS total FROM trips
+        WHERE delivered_date BETWEEN ${scope.startDate} AND ${scope.endDate} GROUP BY +vehicle_id`,
+      ),
+    ]);
+    return vehicles
+      .filter(({ vehicleId }) => costs.has(vehicleId) || distances.has(vehicleId))
+      .map((vehicle) => {
+        const costCents = costs.get(vehicle.vehicleId) ?? 0;
+        const distanceKm = distances.get(vehicle.vehicleId) ?? 0;
+        return { ...vehicle, costCents, distanceKm, centsPerKm: calculateCentsPerKm(costCents, distanceKm) };
+      })
+      .sort(
+        (first, second) =>
+          (second.centsPerKm ?? Number.MIN_SAFE_INTEGER) - (first.centsPerKm ?? Number.MIN_SAFE_INTEGER),
+      );
+  },
+);
+
+/** Cents per km of all vehicles over the last 90 days, or `null` without both a cost and a distance. */
+export const getCompanyCostPerKm = defineQuery(
+  'getCompanyCostPerKm',
+  listVehicleCosts.collections,
+  async (cache, { today }: { today: CalendarDate }): Promise<number | null> => {
+    const startDate = addCalendarDays(today, 1 - COMPANY_COST_DAY_COUNT);
+    const vehicles = await listVehicleCosts.run(cache, { basis: 'dueDate', startDate, endDate: today });
+    const costCents = sumNumbers(vehicles.map((vehicle) => vehicle.costCents));
+    const distanceKm = sumNumbers(vehicles.map((vehicle) => vehicle.distanceKm));
+    return costCents > 0 ? calculateCentsPerKm(costCents, distanceKm) : null;
+  },
+);
+
+export interface CustomerRevenue {
+  /** Both `null` for the receivables that are linked to no customer. */
+  customerId: string | null;
+  customerName: string | null;
+  revenueCents: number;
+}
+
+export const listCustomerRevenues = defineQuery(
+  'listCustomerRevenues',
+  ['financeEntries', 'payments', 'customers'],
+  async (cache, scope: LedgerScope): Promise<CustomerRevenue[]> => {
+    const rows = await cache.selectRows<{
+      customerId: string | null;
+      revenueCents: number;
+      json: string | null;
+    }>(sql`
+      SELECT customerId, revenueCents, json FROM (
+        SELECT +customer_id AS customerId, SUM(amount_cents) AS revenueCents
+        FROM (${selectLedger('receivable', scope)}) GROUP BY customerId
+      ) LEFT JOIN customers ON customers.id = customerId
+      ORDER BY revenueCents DESC, sort_name`);
+    return rows.map(({ json, ...revenue }) => ({ ...revenue, customerName: json && JSON.parse(json).name }));
+  },
+);
+
+export interface QuoteOutcomeTotal {
+  outcome: QuoteOutcome;
+  quoteCount: number;
+  totalCents: number;
+}
+
+export type QuoteScope = ReportPeriod & { today: CalendarDate };
+
+/** A draft or sent quote past its validity counts as expired before `expireQuotes` persists that. */
+export function matchQuoteOutcome(outcome: QuoteOutcome, { startDate, endDate, today }: QuoteScope): Sql {
+  return sql`quote_date BETWEEN ${startDate} AND ${endDate} AND ${outcome} = CASE
+    WHEN status NOT IN ('draft', 'sent') THEN status WHEN valid_until < ${today} THEN 'expired' ELSE 'open' END`;
+}
+
+export const listQuoteOutcomeTotals = defineQuery(
+  'listQuoteOutcomeTotals',
+  ['quotes'],
+  async (cache, scope: QuoteScope): Promise<QuoteOutcomeTotal[]> => {
+    const totals = QUOTE_OUTCOMES.map((outcome) =>
+      cache.selectRows<QuoteOutcomeTotal>(sql`
+        SELECT ${outcome} AS outcome, COUNT(*) AS quoteCount, IFNULL(SUM(total_cents), 0) AS totalCents
+        FROM quotes WHERE ${matchQuoteOutcome(outcome, scope)}`),
+    );
+    return (await Promise.all(totals)).flat();
+  },
+);

@@ -1,0 +1,5 @@
+export * from './PlanProgress';
+export * from './queries';
+export * from './VehicleCard';
+export * from './VehiclePickerField';
+export * from './VehicleRow';

@@ -1,0 +1,3 @@
+export * from './model/useVehicleForm';
+export * from './ui/NewVehicleSheet';
+export * from './ui/VehicleFields';
