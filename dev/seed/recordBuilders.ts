@@ -164,6 +164,7 @@ const DEFAULT_FIELDS = {
     photoPaths: [],
     payableId: null,
     voidedAt: null,
+    planBaselines: [],
   }),
   conferences: (): RecordFields<'conferences'> => ({
     loadId: 'load',

@@ -5,7 +5,7 @@ import { createDevDependencies } from '../../dev/functions/src/createDevDependen
 import { callFunctionAs } from '../support/callFunctionAs';
 import { TestCompany } from '../support/testCompany';
 
-const ACCOUNT_CALLABLES = ['createCompany', 'refreshClaims'];
+const ACCOUNT_CALLABLES = ['createCompany', 'refreshClaims', 'acceptInvitation'];
 
 const callableNames = Object.entries(FUNCTION_FACTORIES)
   .filter(([, createFunction]) => createFunction(createDevDependencies()).__endpoint.callableTrigger)

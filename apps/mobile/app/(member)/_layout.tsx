@@ -1,3 +1,4 @@
+export { CrashPage as ErrorBoundary } from '@/pages/system/CrashPage';
 export { MemberLayout as default } from '@/pages/system/MemberLayout';
 
 // A deep link opens above the tabs, so Back leads to Home.

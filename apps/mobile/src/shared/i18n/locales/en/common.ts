@@ -50,6 +50,8 @@ export const common = {
     slowTitle: 'This is taking longer than usual',
     slowHint: 'Check your connection and try again.',
     errorTitle: 'Couldn’t load this',
+    crashTitle: 'This screen stopped working',
+    crashHint: 'Your saved and unsent work is safe.',
     noResultsTitle: 'No results',
     noResultsHint: 'Nothing matches “{{search}}”. Check the spelling or try fewer words.',
     notFoundTitle: 'Not found',

@@ -52,6 +52,8 @@ export const common: typeof english = {
     slowTitle: 'Está demorando mais que o normal',
     slowHint: 'Verifique sua conexão e tente de novo.',
     errorTitle: 'Não foi possível carregar',
+    crashTitle: 'Esta tela parou de funcionar',
+    crashHint: 'O que foi salvo e o que aguarda envio estão seguros.',
     noResultsTitle: 'Nenhum resultado',
     noResultsHint: 'Nada corresponde a “{{search}}”. Confira a grafia ou use menos palavras.',
     notFoundTitle: 'Não encontrado',

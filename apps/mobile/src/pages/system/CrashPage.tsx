@@ -1,0 +1,28 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/shared/ui';
+import { AccountScreen } from '@/widgets/screen';
+
+/** The error boundary of a member's screens. */
+export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+
+  async function returnHome(): Promise<void> {
+    router.replace('/');
+    await retry();
+  }
+
+  return (
+    <AccountScreen>
+      <EmptyState
+        icon="warning-outline"
+        tone="danger"
+        title={t('common.states.crashTitle')}
+        hint={t('common.states.crashHint')}
+        action={{ label: t('common.actions.goHome'), onPress: returnHome }}
+      />
+    </AccountScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+
+import { createTemporaryDirectory, MOBILE_DIRECTORY, ROOT_DIRECTORY, runCommand } from './support';
+
+const projectDirectory = createTemporaryDirectory();
+
+const readProjectFile = (file: string) => readFileSync(path.join(projectDirectory, file), 'utf8');
+const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
+
+beforeAll(() => {
+  for (const entry of ['app.config.ts', 'assets', 'package.json']) {
+    cpSync(path.join(MOBILE_DIRECTORY, entry), path.join(projectDirectory, entry), { recursive: true });
+  }
+  symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'));
+  runCommand(projectDirectory, ['expo', 'prebuild', '--no-install'], { CI: '1' });
+});
+
+test('Android asks only for the permissions in use', () => {
+  const permissions = [
+    ...readManifest().matchAll(/<uses-permission android:name="android\.permission\.(\w+)"\/>/g),
+  ].map(([, name]) => name);
+  expect(permissions.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'INTERNET',
+    'VIBRATE',
+  ]);
+});
+
+test.each(['android:allowBackup="false"', 'android:usesCleartextTraffic="false"'])(
+  'the Android manifest has %s',
+  (attribute) => {
+    expect(readManifest()).toContain(attribute);
+  },
+);
+
+test('iOS explains only the permissions in use', () => {
+  expect(
+    readProjectFile('ios/Eixo/Info.plist')
+      .match(/NS\w+UsageDescription/g)
+      .sort(),
+  ).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription']);
+});
+
+test('iOS has the permission texts in Portuguese', () => {
+  expect(existsSync(path.join(projectDirectory, 'ios/Eixo/Supporting/pt-BR.lproj/InfoPlist.strings'))).toBe(
+    true,
+  );
+});
+
+test('an EAS build without the Firebase settings names them', () => {
+  expect(() => runCommand(projectDirectory, ['expo', 'config'], { EAS_BUILD: 'true' })).toThrow(
+    /EXPO_PUBLIC_FIREBASE_API_KEY/,
+  );
+});
