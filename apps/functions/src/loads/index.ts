@@ -1,1 +1,1 @@
-export {};
+export { cancelLoad, updateLoad } from './loadCallables';

@@ -1,1 +1,2 @@
-export {};
+export { emailQuote } from './emailQuote';
+export { expireQuotes } from './expireQuotes';

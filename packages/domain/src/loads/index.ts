@@ -1,2 +1,7 @@
+export * from './cancelLoad';
+export * from './invoiceKeys';
+export * from './loadInput';
+export * from './loadRules';
 export * from './newLoad';
+export * from './saveLoad';
 export * from './schemas';

@@ -33,3 +33,15 @@ export function calculateFreight(input: FreightInput): FreightBreakdown {
     totalCents: Math.max(0, roundCents(distance.plus(weight).plus(adValorem).plus(tollsAndFeesCents))),
   };
 }
+
+/** The whole percentage of `totalCents` that remains after the cost of the distance, or `null` without both. */
+export function calculateMarginPct(
+  totalCents: number,
+  distanceKm: number,
+  costPerKmCents: number,
+): number | null {
+  if (totalCents === 0 || distanceKm === 0) return null;
+  const profitCents = new Big(totalCents).minus(new Big(distanceKm).times(costPerKmCents));
+  // Adding 0 turns the -0 of a tiny loss into 0.
+  return profitCents.times(100).div(totalCents).round(0, Big.roundHalfUp).toNumber() + 0;
+}

@@ -1,2 +1,7 @@
 export * from './freight';
+export * from './minimumFreight';
+export * from './minimumFreightTable';
+export * from './quoteDocument';
+export * from './quoteStatus';
+export * from './saveQuote';
 export * from './schemas';

@@ -13,7 +13,7 @@ export const loads: TableDefinition<Load> = {
   },
   indexes: [
     'number, search_text',
-    'status, number',
+    'status, number, search_text',
     'customer_id, number',
     'trip_id',
     'trip_status, number',
@@ -40,6 +40,6 @@ export const loads: TableDefinition<Load> = {
 
 export const loadCharges: TableDefinition<LoadCharge> = {
   columns: { amount_cents: (charge) => charge.amountCents, receivable_id: (charge) => charge.receivableId },
-  indexes: ['receivable_id'],
+  indexes: ['receivable_id, id'],
   openFilters: [],
 };

@@ -12,19 +12,26 @@ export const customers: TableDefinition<Customer> = {
   getSearchTerms: (customer) => [customer.name, customer.taxId, customer.city],
 };
 
+/** Equal for routes that differ only in case, accents or punctuation. */
+export function getRouteKey({ origin, destination }: Pick<Quote, 'origin' | 'destination'>): string {
+  return `${normalizeSearchText(origin)}>${normalizeSearchText(destination)}`;
+}
+
 export const quotes: TableDefinition<Quote> = {
   columns: {
     number: (quote) => quote.number,
     status: (quote) => quote.status,
     customer_id: (quote) => quote.customerId,
+    route_key: getRouteKey,
     quote_date: (quote) => quote.quoteDate,
     valid_until: (quote) => quote.validUntil,
     total_cents: (quote) => quote.totalCents,
   },
   indexes: [
     'number, search_text',
-    'status, number',
+    'status, number, valid_until, search_text',
     'customer_id, number',
+    'customer_id, route_key, number',
     'quote_date, status, valid_until, total_cents',
   ],
   getSearchTerms: (quote) => [

@@ -1,0 +1,16 @@
+import * as domain from '@eixo/domain';
+
+import { defineMemberCallable } from '../core/callable';
+
+const roles = domain.PERMISSIONS.loads.write;
+
+/** Edits a load that has a trip, a check, a live transport document or a receivable. */
+export const updateLoad = defineMemberCallable(
+  { roles, requestSchema: domain.updateLoadRequestSchema },
+  ({ runTransaction }, request) => runTransaction((transaction) => domain.updateLoad(transaction, request)),
+);
+
+export const cancelLoad = defineMemberCallable(
+  { roles, requestSchema: domain.cancelLoadRequestSchema },
+  ({ runTransaction }, { loadId }) => runTransaction((transaction) => domain.cancelLoad(transaction, loadId)),
+);

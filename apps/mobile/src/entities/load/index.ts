@@ -1,0 +1,5 @@
+export * from './LoadCard';
+export * from './LoadPickerField';
+export * from './LoadRow';
+export * from './queries';
+export * from './status';

@@ -1,0 +1,46 @@
+import { formatReference, type Quote } from '@eixo/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '@/shared/i18n';
+import { Card, Divider, Inline, memoizeRow, Row, Text } from '@/shared/ui';
+
+import { QuoteStatusBadge } from './QuoteStatusBadge';
+import { RouteEnds } from './RouteEnds';
+
+export const QuoteCard = memoizeRow(function QuoteCard({ quote }: { quote: Quote }) {
+  const { formatDistance, formatMoney, formatWeight } = useFormatter();
+  return (
+    <Card onPress={() => router.push(`/quotes/${quote.id}`)}>
+      <Inline>
+        <QuoteStatusBadge quote={quote} />
+        <Text variant="caption" color="muted" align="right" numberOfLines={1} fill>
+          {`${formatReference('quotes', quote.number)} · ${quote.customerName}`}
+        </Text>
+      </Inline>
+      <RouteEnds origin={quote.origin} destination={quote.destination} />
+      <Divider />
+      <Inline>
+        <Text variant="detail" color="muted" fill>
+          {`${formatDistance(quote.distanceKm)} · ${formatWeight(quote.weightKg)}`}
+        </Text>
+        <Text variant="title" weight="bold">
+          {formatMoney(quote.totalCents)}
+        </Text>
+      </Inline>
+    </Card>
+  );
+});
+
+export function QuoteRow({ quote }: { quote: Quote }): ReactNode {
+  const { formatMoney } = useFormatter();
+  return (
+    <Row
+      icon="document-text-outline"
+      title={`${formatReference('quotes', quote.number)} · ${formatMoney(quote.totalCents)}`}
+      subtitle={`${quote.customerName} · ${quote.origin} → ${quote.destination}`}
+      trailing={<QuoteStatusBadge quote={quote} showsExpiry={false} />}
+      onPress={() => router.push(`/quotes/${quote.id}`)}
+    />
+  );
+}

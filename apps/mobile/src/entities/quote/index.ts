@@ -1,0 +1,6 @@
+export * from './FreightLines';
+export * from './queries';
+export * from './QuoteCard';
+export * from './QuoteStatusBadge';
+export * from './RouteEnds';
+export * from './status';

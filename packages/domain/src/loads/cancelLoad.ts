@@ -1,0 +1,30 @@
+import { DomainError, formatReference } from '../core';
+import { isLiveTaxDocument } from '../fiscal/schemas';
+import type { RecordTransaction } from '../records';
+import { hasLoadDeparted } from './loadRules';
+
+/** Takes the load off its trip and cancels its receivable. Refuses while either, or its document, cannot be undone. */
+export async function cancelLoad(transaction: RecordTransaction, loadId: string): Promise<void> {
+  const load = await transaction.get('loads', loadId);
+  if (load.status === 'cancelled') return;
+  if (hasLoadDeparted(load)) throw new DomainError('loads.alreadyDeparted');
+  if (isLiveTaxDocument(load.taxDocument)) throw new DomainError('loads.documentIsLive');
+
+  if (load.trip) {
+    const trip = await transaction.get('trips', load.trip.id);
+    if (isLiveTaxDocument(trip.manifest)) {
+      throw new DomainError('loads.manifestIsLive', { trip: formatReference('trips', trip.number) });
+    }
+    await transaction.update('trips', trip.id, { loadIds: trip.loadIds.filter((id) => id !== loadId) });
+  }
+
+  const charge = await transaction.find('loadCharges', loadId);
+  if (charge?.receivableId) {
+    const receivable = await transaction.get('financeEntries', charge.receivableId);
+    if (receivable.paidCents > 0) throw new DomainError('loads.receivableHasPayments');
+    await transaction.update('financeEntries', receivable.id, { status: 'cancelled' });
+    await transaction.update('loadCharges', loadId, { receivableId: null });
+  }
+
+  await transaction.update('loads', loadId, { status: 'cancelled', trip: null });
+}
