@@ -1,1 +1,4 @@
-export {};
+export { cancelAutomaticEntry, cancelSettlement } from './cancellations';
+export { payAggregate } from './payAggregate';
+export { recordTransfer } from './recordTransfer';
+export { sendReminder } from './sendReminder';
