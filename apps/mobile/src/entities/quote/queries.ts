@@ -1,7 +1,12 @@
-import { type CalendarDate, OPEN_QUOTE_STATUSES, type Quote, QUOTE_STATUSES } from '@eixo/domain';
+import {
+  type CalendarDate,
+  getRouteKey,
+  OPEN_QUOTE_STATUSES,
+  type Quote,
+  QUOTE_STATUSES,
+} from '@eixo/domain';
 
 import { defineQuery, matchSearch, type PageParams, type Sql, sql } from '@/shared/database';
-import { getRouteKey } from '@/shared/database/tables/sales';
 
 export const QUOTE_FILTERS = ['all', 'open', ...QUOTE_STATUSES] as const;
 export type QuoteFilter = (typeof QUOTE_FILTERS)[number];

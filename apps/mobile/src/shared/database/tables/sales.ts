@@ -1,4 +1,4 @@
-import { type Customer, formatReference, normalizeSearchText, type Quote } from '@eixo/domain';
+import { type Customer, formatReference, getRouteKey, normalizeSearchText, type Quote } from '@eixo/domain';
 
 import type { TableDefinition } from '../tableDefinition';
 
@@ -11,11 +11,6 @@ export const customers: TableDefinition<Customer> = {
   indexes: ['archived, sort_name, search_text', 'tax_id'],
   getSearchTerms: (customer) => [customer.name, customer.taxId, customer.city],
 };
-
-/** Equal for routes that differ only in case, accents or punctuation. */
-export function getRouteKey({ origin, destination }: Pick<Quote, 'origin' | 'destination'>): string {
-  return `${normalizeSearchText(origin)}>${normalizeSearchText(destination)}`;
-}
 
 export const quotes: TableDefinition<Quote> = {
   columns: {
