@@ -1,1 +1,2 @@
-export {};
+export { requestCiot } from './requestCiot';
+export { runTripCommand } from './runTripCommand';

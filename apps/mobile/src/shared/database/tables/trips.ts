@@ -3,12 +3,23 @@ import {
   type AggregateBankAccount,
   type Driver,
   formatReference,
+  getLegKey,
+  getRouteKm,
   normalizeSearchText,
-  sumNumbers,
   type Trip,
 } from '@eixo/domain';
 
+import type { SqlValue } from '../SqlDatabase';
 import type { TableDefinition } from '../tableDefinition';
+
+/** The legs that the company has driven, with a distance that nobody left marked for review. */
+function listDrivenLegs({ status, stops, plannedDate }: Trip): SqlValue[][] {
+  if (status === 'planned' || status === 'cancelled') return [];
+  return stops.flatMap(({ place, legKm, needsReview }, index) => {
+    const origin = stops[index - 1];
+    return origin && legKm > 0 && !needsReview ? [[getLegKey(origin.place, place), plannedDate, legKm]] : [];
+  });
+}
 
 export const trips: TableDefinition<Trip> = {
   columns: {
@@ -20,13 +31,13 @@ export const trips: TableDefinition<Trip> = {
     vehicle_id: (trip) => trip.vehicleId,
     driver_id: (trip) => trip.driverId,
     aggregate_id: (trip) => trip.aggregateId,
-    total_km: (trip) => sumNumbers(trip.stops.map((stop) => stop.legKm)),
+    total_km: (trip) => getRouteKm(trip.stops),
     awaits_settlement: (trip) =>
       Number(trip.status === 'closed' && trip.aggregateId !== null && !trip.settledAt),
   },
   indexes: [
     'planned_date, number, search_text',
-    'status, planned_date, number',
+    'status, planned_date, number, search_text',
     'started_date, status',
     'delivered_date, vehicle_id, total_km',
     'vehicle_id, planned_date',
@@ -41,6 +52,12 @@ export const trips: TableDefinition<Trip> = {
     trip.aggregateName,
     ...trip.stops.map((stop) => stop.place),
   ],
+  childTable: {
+    name: 'driven_legs',
+    columns: ['leg_key', 'planned_date', 'leg_km'],
+    indexes: ['leg_key, planned_date, leg_km'],
+    getRows: listDrivenLegs,
+  },
   openFilters: [['status', ['planned', 'started', 'delivered']]],
 };
 

@@ -1,0 +1,2 @@
+export * from './AggregatePickerField';
+export * from './queries';

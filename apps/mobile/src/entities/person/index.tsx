@@ -1,0 +1,14 @@
+import { type Aggregate, type Driver, formatTaxId } from '@eixo/domain';
+
+import { Avatar, type RowProps } from '@/shared/ui';
+
+/** Someone who hauls for the company. */
+export type Person = Aggregate | Driver;
+
+export function describePerson({ name, taxId, phone }: Person): RowProps {
+  return {
+    title: name,
+    subtitle: [formatTaxId(taxId), phone].filter(Boolean).join(' · '),
+    leading: <Avatar name={name} />,
+  };
+}

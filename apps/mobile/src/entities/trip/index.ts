@@ -1,0 +1,5 @@
+export * from './api';
+export * from './queries';
+export * from './status';
+export * from './TripPickerField';
+export * from './TripRow';

@@ -1,0 +1,2 @@
+export * from './ui/AcceptDiscrepancySheet';
+export * from './ui/AssignToTripSheet';
