@@ -1,1 +1,5 @@
-export {};
+export { billLoad } from './billing';
+export { cancelTaxDocument } from './cancelTaxDocument';
+export { issueTaxDocument } from './issueTaxDocument';
+export { closeManifest } from './manifests';
+export { retryTaxDocuments } from './retryTaxDocuments';

@@ -1,1 +1,4 @@
+export * from './billing';
+export * from './issuance';
+export * from './requests';
 export * from './schemas';

@@ -1,0 +1,4 @@
+export * from './queries';
+export * from './status';
+export * from './TaxDocumentNotice';
+export * from './TaxDocumentRow';

@@ -1,0 +1,3 @@
+export * from './model/useIssueTaxDocument';
+export * from './model/useTaxDocumentActions';
+export * from './ui/CancelTaxDocumentSheet';

@@ -1,0 +1,45 @@
+import type { TaxDocument } from '@eixo/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { offersTaxDocumentAction } from '@/entities/taxDocument';
+import { CancelTaxDocumentSheet, useCloseManifest, useRetryTaxDocument } from '@/features/taxDocuments';
+import { Button, ButtonRow } from '@/shared/ui';
+
+export function DocumentButtons({ document }: { document: TaxDocument }): ReactNode {
+  const { t } = useTranslation();
+  const retry = useRetryTaxDocument(document);
+  const close = useCloseManifest(document);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { kind } = document;
+
+  return (
+    <>
+      {offersTaxDocumentAction(document, 'retry') && (
+        <Button
+          label={t('common.actions.retry')}
+          variant="secondary"
+          icon="refresh-outline"
+          isLoading={retry.isRunning}
+          onPress={retry.run}
+        />
+      )}
+      {offersTaxDocumentAction(document, 'cancel') && (
+        <ButtonRow
+          buttons={[
+            { label: t(`fiscal.${kind}.cancel`), variant: 'secondary', onPress: () => setIsCancelling(true) },
+            offersTaxDocumentAction(document, 'close') && {
+              label: t('fiscal.closing.action'),
+              variant: 'secondary',
+              isLoading: close.isRunning,
+              onPress: close.run,
+            },
+          ]}
+        />
+      )}
+      {isCancelling && (
+        <CancelTaxDocumentSheet document={document} onDismiss={() => setIsCancelling(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+import { idSchema } from '../core';
+import type { MissingField } from '../sefaz/missingFields';
+import { type TaxDocument, taxDocumentSchema } from './schemas';
+
+export const issueTaxDocumentRequestSchema = z.object({
+  kind: taxDocumentSchema.shape.kind,
+  /** The load of a transport document, or the trip of a manifest. */
+  subjectId: idSchema,
+  /** The id of the document, if the request creates one. */
+  documentId: idSchema,
+});
+export type IssueTaxDocumentRequest = z.infer<typeof issueTaxDocumentRequestSchema>;
+
+/** `document` is `null` when `missingFields` kept it from being issued. */
+export interface IssueTaxDocumentResult {
+  document: TaxDocument | null;
+  missingFields: MissingField[];
+}
+
+export const taxDocumentRequestSchema = z.object({ documentId: idSchema });
+
+/** The authority takes a justification of 15 to 255 characters on one line. */
+export const cancellationInputSchema = z.object({
+  reason: z
+    .string('common.required')
+    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+    .min(15, 'fiscal.reasonTooShort')
+    .max(255, 'fiscal.reasonTooLong'),
+});
+
+export const cancelTaxDocumentRequestSchema = taxDocumentRequestSchema.extend(cancellationInputSchema.shape);
+
+export const billLoadRequestSchema = z.object({ loadId: idSchema, receivableId: idSchema });
+export type BillLoadRequest = z.infer<typeof billLoadRequestSchema>;
