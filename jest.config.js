@@ -10,7 +10,12 @@ const NATIVE_SOURCE_PACKAGES = [
 ];
 
 const sharedOptions = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+    // The SDK's Node build listens over gRPC, whose frames the emulator corrupts under concurrent queries
+    // (firebase/firebase-tools#8654). This build uses WebChannel, as a phone does.
+    '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
+  },
   modulePathIgnorePatterns: ['<rootDir>/output', '<rootDir>/(apps|dev)/[^/]+/dist'],
 };
 
@@ -50,6 +55,8 @@ function definePhoneProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: 2,
+  // WebChannel keeps timers running after terminate().
+  forceExit: true,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     defineNodeProject('unit', ['<rootDir>/{apps,packages,dev}/**/*.test.ts']),

@@ -1,3 +1,11 @@
 const { runCleanups } = require('../support/cleanups');
 
+globalThis.XMLHttpRequest = require('xhr2');
+
+// WebChannel looks its globals up on `self`.
+globalThis.self ??= globalThis;
+
+// The SDK warns about every refused request and closed stream, which tests cause on purpose.
+require('firebase/firestore').setLogLevel('error');
+
 afterEach(runCleanups);
