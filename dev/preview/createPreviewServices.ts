@@ -12,6 +12,7 @@ import { browserCapture } from './browserCapture';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocuments } from './browserDocuments';
+import { openBrowserPhotoDirectory } from './browserPhotoDirectory';
 import { createSqlJsAdapter } from './sqlJsAdapter';
 
 export function createPreviewServices(): Services {
@@ -23,6 +24,7 @@ export function createPreviewServices(): Services {
       shiftPorts(Number(location.port) - DEFAULT_PORTS.preview),
     ),
     createDatabaseAdapter: createSqlJsAdapter,
+    openPhotoDirectory: openBrowserPhotoDirectory,
     storage: AsyncStorage,
     connectivity: browserConnectivity,
     clock: { now: () => new Date() },

@@ -17,6 +17,7 @@ import type { Workspace } from '@/shared/session/Workspace';
 import { connectEmulators } from '../../dev/connectEmulators';
 import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../dev/environment';
 import { createFakeConnectivity } from '../fakes/device/fakeConnectivity';
+import { createFakePhotoDirectories } from '../fakes/device/fakePhotoDirectories';
 import { addCleanup } from './cleanups';
 import { TEST_PASSWORD } from './testCompany';
 import { waitUntil } from './waitUntil';
@@ -41,6 +42,7 @@ export function createTestPhone() {
     databaseDirectory,
     createDatabaseAdapter: (options) =>
       new SQLiteAdapter({ ...options, dbName: path.join(databaseDirectory, options.dbName) }),
+    openPhotoDirectory: createFakePhotoDirectories(),
     storage: {
       getItem: async (key: string) => storedValues.get(key) ?? null,
       setItem: async (key: string, value: string) => void storedValues.set(key, value),

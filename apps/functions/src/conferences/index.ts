@@ -1,1 +1,2 @@
-export {};
+export { uploadPhoto } from './photos';
+export { submitConference } from './submitConference';

@@ -9,16 +9,18 @@ import { v4 as createUuid } from 'uuid';
 import { createFirebaseClients } from '@/shared/firebase';
 import type { Services } from '@/shared/services';
 
-import { deviceCapture } from './capture';
+import { createDeviceCapture } from './capture';
 import { createDeviceConnectivity } from './connectivity';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceDocuments } from './documents';
 import { deviceLocation } from './location';
+import { openPhotoDirectory } from './photoDirectory';
 
 export function createDeviceServices(firebaseOptions: FirebaseOptions): Services {
   return {
     firebase: createFirebaseClients(initializeApp(firebaseOptions), getReactNativePersistence(AsyncStorage)),
     createDatabaseAdapter: (options) => new SQLiteAdapter({ ...options, jsi: false }),
+    openPhotoDirectory,
     storage: AsyncStorage,
     connectivity: createDeviceConnectivity(),
     clock: { now: () => new Date() },
@@ -27,7 +29,7 @@ export function createDeviceServices(firebaseOptions: FirebaseOptions): Services
     DatePicker: DeviceDatePicker,
     documents: deviceDocuments,
     location: deviceLocation,
-    capture: deviceCapture,
+    capture: createDeviceCapture(),
     openAppSettings: openSettings,
   };
 }

@@ -6,7 +6,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
-import type { CaptureService } from './capture';
+import type { CaptureService, PhotoDirectory, PhotoDirectoryKind } from './capture';
 import type { DocumentService } from './documents';
 import type { LocationService } from './location';
 
@@ -46,6 +46,7 @@ export interface DatePickerProps {
 export interface DataServices {
   firebase: FirebaseClients;
   createDatabaseAdapter(options: DatabaseOptions): DatabaseAdapter;
+  openPhotoDirectory(userId: string, kind: PhotoDirectoryKind): PhotoDirectory;
   storage: KeyValueStorage;
   connectivity: Connectivity;
   clock: { now(): Date };

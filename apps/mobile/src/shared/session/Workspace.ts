@@ -2,6 +2,7 @@ import type { Actor, RecordPath, Role } from '@eixo/domain';
 
 import { CacheDatabase } from '../database';
 import { callFunction, runRecordTransaction, sendRequest, type TransactionWork } from '../firebase';
+import { Outbox, OutboxTransport, PhotoStore } from '../outbox';
 import type { DataServices } from '../services/services';
 import { type Member, SyncEngine } from '../sync';
 
@@ -11,6 +12,8 @@ export class Workspace {
   readonly role: Role;
   readonly cache: CacheDatabase;
   readonly sync: SyncEngine;
+  readonly photos: PhotoStore;
+  readonly outbox: Outbox;
 
   constructor(
     readonly services: DataServices,
@@ -20,14 +23,18 @@ export class Workspace {
     this.role = member.role;
     this.cache = new CacheDatabase(services, member.id);
     this.sync = new SyncEngine(services, this.cache, member);
+    this.photos = new PhotoStore(services, member.id);
+    const transport = new OutboxTransport(services, member, (name, request) => this.call(name, request));
+    this.outbox = new Outbox(services, member.id, this.photos, transport);
   }
 
   async start(): Promise<void> {
-    await this.sync.start();
+    await Promise.all([this.sync.start(), this.outbox.start()]);
   }
 
   stop(): void {
     this.sync.stop();
+    this.outbox.stop();
   }
 
   /** Runs a client transaction. When it resolves, the cache holds the result. */

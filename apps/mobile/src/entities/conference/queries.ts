@@ -1,0 +1,90 @@
+import { type ConferenceStage, getOpenConferenceStage, hasLateDiscrepancy, type Load } from '@eixo/domain';
+
+import { defineQuery, matchSearch, type PageParams, type Sql, sql } from '@/shared/database';
+
+/** Keeps the bound values of a query under SQLite's limit. */
+const MAX_EXCLUDED_ID_COUNT = 400;
+
+interface QueueParams {
+  stage: ConferenceStage;
+  /** Loads whose check of this stage is in the outbox. */
+  excludedIds: string[];
+}
+
+function matchQueuedLoads({ stage, excludedIds }: QueueParams): Sql {
+  const isWaiting =
+    stage === 'loading'
+      ? sql`status = 'awaitingCheck'`
+      : sql`trip_status IN ('started', 'delivered') AND NOT EXISTS (
+          SELECT 1 FROM conferences WHERE load_id = loads.id AND stage = 'delivery')`;
+  return sql`${isWaiting} AND id NOT IN ${excludedIds.slice(0, MAX_EXCLUDED_ID_COUNT)}`;
+}
+
+/** The loads that wait for a check of `stage`, oldest first. */
+export const listLoadsToCheck = defineQuery(
+  'listLoadsToCheck',
+  ['loads', 'conferences'],
+  (cache, { search, limit, ...queue }: QueueParams & PageParams & { search: string }) =>
+    cache.listRecords(
+      'loads',
+      sql`WHERE ${matchQueuedLoads(queue)} AND ${matchSearch(search)} ORDER BY +number LIMIT ${limit}`,
+    ),
+);
+
+export const countLoadsToCheck = defineQuery(
+  'countLoadsToCheck',
+  ['loads', 'conferences'],
+  (cache, queue: QueueParams) =>
+    cache.selectNumber(sql`SELECT COUNT(*) FROM loads WHERE ${matchQueuedLoads(queue)}`),
+);
+
+export const listRecentConferences = defineQuery(
+  'listRecentConferences',
+  ['conferences'],
+  (cache, { search, limit }: PageParams & { search: string }) =>
+    cache.listRecords(
+      'conferences',
+      sql`WHERE rowid IN (SELECT rowid FROM conferences WHERE ${matchSearch(search)} ORDER BY checked_at DESC LIMIT ${limit})
+        ORDER BY checked_at DESC`,
+    ),
+);
+
+export const listLoadConferences = defineQuery(
+  'listLoadConferences',
+  ['conferences'],
+  (cache, loadId: string) =>
+    cache.listRecords('conferences', sql`WHERE load_id = ${loadId} ORDER BY checked_at DESC`),
+);
+
+/** The load that lists `accessKey`. Of several, it prefers one that can be checked, then the newest. */
+export const findLoadOfInvoice = defineQuery(
+  'findLoadOfInvoice',
+  ['loads'],
+  async (cache, accessKey: string): Promise<Load | null> => {
+    const loads = await cache.listRecords(
+      'loads',
+      sql`WHERE id IN (SELECT parent_id FROM invoice_keys WHERE access_key = ${accessKey}) ORDER BY +number DESC`,
+    );
+    return loads.find((load) => getOpenConferenceStage(load) !== null) ?? loads[0] ?? null;
+  },
+);
+
+/** Discrepancies on open trips that no manager has accepted: late loading checks, and delivery checks. */
+export const listOnRoadDiscrepancies = defineQuery(
+  'listOnRoadDiscrepancies',
+  ['loads', 'conferences'],
+  async (cache) => {
+    const isOnOpenTrip = sql`trip_status IN ('started', 'delivered')`;
+    const [loads, conferences] = await Promise.all([
+      cache.listRecords('loads', sql`WHERE ${isOnOpenTrip}`),
+      cache.listRecords(
+        'conferences',
+        sql`WHERE load_id IN (SELECT id FROM loads WHERE ${isOnOpenTrip}) AND result = 'discrepancy' ORDER BY +checked_at DESC`,
+      ),
+    ]);
+    const lateConferenceIds = new Set(
+      loads.filter(hasLateDiscrepancy).map(({ check }) => check?.conferenceId),
+    );
+    return conferences.filter(({ id, stage }) => stage === 'delivery' || lateConferenceIds.has(id));
+  },
+);

@@ -1,0 +1,2 @@
+export * from './OutboxNotice';
+export * from './SyncBadge';

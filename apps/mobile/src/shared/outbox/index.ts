@@ -1,0 +1,4 @@
+export * from './Outbox';
+export * from './OutboxTransport';
+export * from './PhotoStore';
+export * from './types';
