@@ -1,2 +1,3 @@
+export * from './drillDown';
 export * from './figures';
 export * from './periods';

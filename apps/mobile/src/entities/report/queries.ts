@@ -208,3 +208,20 @@ export const listQuoteOutcomeTotals = defineQuery(
     return (await Promise.all(totals)).flat();
   },
 );
+
+/** All six reports with the scope that they were computed for, so that the screen never mixes two periods. */
+export const getReports = defineQuery(
+  'getReports',
+  ['financeEntries', 'payments', 'trips', 'vehicles', 'customers', 'quotes'],
+  async (cache, { scope, today }: { scope: LedgerScope; today: CalendarDate }) => {
+    const [months, days, vehicles, aging, customers, quotes] = await Promise.all([
+      listMonthResults.run(cache, scope),
+      listDayTripCounts.run(cache, { ...scope, today }),
+      listVehicleCosts.run(cache, scope),
+      listAgingTotals.run(cache, { today }),
+      listCustomerRevenues.run(cache, scope),
+      listQuoteOutcomeTotals.run(cache, { ...scope, today }),
+    ]);
+    return { scope, months, days, vehicles, aging, customers, quotes };
+  },
+);

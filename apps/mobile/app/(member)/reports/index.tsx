@@ -1,0 +1,1 @@
+export { ReportsPage as default } from '@/pages/reports/ReportsPage';

@@ -1,0 +1,1 @@
+export { FigureRecordsPage as default } from '@/pages/reports/FigureRecordsPage';

@@ -1,0 +1,115 @@
+import type { CalendarDate, FinanceEntry, Quote, ReportFigure, Trip } from '@eixo/domain';
+
+import { defineQuery, type PageParams, Sql, sql } from '@/shared/database';
+
+import { LEDGER_VEHICLE_ID, type LedgerScope, selectLedger } from './ledger';
+import { matchAgingBucket, matchQuoteOutcome, matchStartedTrips } from './queries';
+
+interface FigureSource {
+  collection: 'financeEntries' | 'trips' | 'quotes';
+  /** One row per addend of the figure. Columns: `id`, `record_id`, `date`, `amount`. */
+  rows: Sql;
+}
+
+function selectLedgerRows(kind: FinanceEntry['kind'], scope: LedgerScope, condition = sql`1`): FigureSource {
+  return {
+    collection: 'financeEntries',
+    rows: sql`
+      SELECT id, entry_id AS record_id, date, amount_cents AS amount
+      FROM (${selectLedger(kind, scope)}) AS ledger WHERE ${condition}`,
+  };
+}
+
+function selectTripRows(dateColumn: Sql, condition: Sql): FigureSource {
+  return {
+    collection: 'trips',
+    rows: sql`SELECT id, id AS record_id, ${dateColumn} AS date, total_km AS amount FROM trips WHERE ${condition}`,
+  };
+}
+
+function getFigureSource(target: ReportFigure, today: CalendarDate): FigureSource {
+  switch (target.figure) {
+    case 'revenue':
+      return selectLedgerRows('receivable', target);
+    case 'costs':
+      return selectLedgerRows('payable', target);
+    case 'unlinkedRevenue':
+      return selectLedgerRows('receivable', target, sql`+customer_id IS NULL`);
+    case 'customerRevenue':
+      return selectLedgerRows('receivable', target, sql`+customer_id = ${target.customerId}`);
+    case 'vehicleCosts':
+      return selectLedgerRows('payable', target, sql`${LEDGER_VEHICLE_ID} = ${target.vehicleId}`);
+    case 'vehicleDistance':
+      return selectTripRows(
+        sql`delivered_date`,
+        sql`delivered_date BETWEEN ${target.startDate} AND ${target.endDate} AND +vehicle_id = ${target.vehicleId}`,
+      );
+    case 'trips':
+      return selectTripRows(sql`started_date`, matchStartedTrips(target));
+    case 'quotes':
+      return {
+        collection: 'quotes',
+        rows: sql`
+          SELECT id, id AS record_id, quote_date AS date, total_cents AS amount FROM quotes
+          WHERE ${matchQuoteOutcome(target.outcome, { ...target, today })}`,
+      };
+    case 'aging':
+      return {
+        collection: 'financeEntries',
+        rows: sql`
+          SELECT id, id AS record_id, due_date AS date, balance_cents AS amount FROM financeEntries
+          WHERE ${matchAgingBucket(target.bucket, today)}`,
+      };
+  }
+}
+
+interface FigureParams {
+  target: ReportFigure;
+  today: CalendarDate;
+}
+
+export interface FigureTotal {
+  rowCount: number;
+  total: number;
+  unit: 'cents' | 'km';
+}
+
+export const getFigureTotal = defineQuery(
+  'getFigureTotal',
+  ['financeEntries', 'payments', 'trips', 'quotes'],
+  async (cache, { target, today }: FigureParams): Promise<FigureTotal> => {
+    const { collection, rows } = getFigureSource(target, today);
+    const [rowCount, total] = await Promise.all([
+      cache.selectNumber(sql`SELECT COUNT(*) FROM (${rows})`),
+      cache.selectNumber(sql`SELECT SUM(amount) FROM (${rows})`),
+    ]);
+    return { rowCount, total, unit: collection === 'trips' ? 'km' : 'cents' };
+  },
+);
+
+/** `amount` is what the row adds to the figure: km for a trip, otherwise cents. */
+export type FigureLine = { id: string; date: CalendarDate; amount: number } & (
+  | { collection: 'financeEntries'; record: FinanceEntry }
+  | { collection: 'trips'; record: Trip }
+  | { collection: 'quotes'; record: Quote }
+);
+
+/** The records behind a figure, latest first. */
+export const listFigureLines = defineQuery(
+  'listFigureLines',
+  getFigureTotal.collections,
+  async (cache, { target, today, limit }: FigureParams & PageParams): Promise<FigureLine[]> => {
+    const { collection, rows } = getFigureSource(target, today);
+    const lines = await cache.selectRows<{
+      id: string;
+      date: CalendarDate;
+      amount: number;
+      json: string;
+    }>(sql`
+      SELECT line.id, date, amount, json
+      FROM (SELECT * FROM (${rows}) ORDER BY date DESC, id LIMIT ${limit}) AS line
+      CROSS JOIN ${new Sql(collection)} AS record ON record.id = line.record_id
+      ORDER BY date DESC, line.id`);
+    return lines.map(({ json, ...line }) => ({ ...line, collection, record: JSON.parse(json) }));
+  },
+);

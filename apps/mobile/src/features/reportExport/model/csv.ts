@@ -1,0 +1,22 @@
+import type { Locale } from '@eixo/domain';
+import Papa from 'papaparse';
+
+/** `null` is an empty cell. */
+export type CsvCell = string | number | null;
+
+/** What Excel expects in each language. */
+const CSV_FORMATS: Record<Locale, { delimiter: string; decimalSeparator: string }> = {
+  en: { delimiter: ',', decimalSeparator: '.' },
+  'pt-BR': { delimiter: ';', decimalSeparator: ',' },
+};
+
+/** Papa Parse's default pattern also matches a negative number, which must stay numeric. */
+const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@\t\r]/;
+
+export function serializeCsv(rows: CsvCell[][], locale: Locale): string {
+  const { delimiter, decimalSeparator } = CSV_FORMATS[locale];
+  const textRows = rows.map((row) =>
+    row.map((cell) => (typeof cell === 'number' ? String(cell).replace('.', decimalSeparator) : cell)),
+  );
+  return Papa.BYTE_ORDER_MARK + Papa.unparse(textRows, { delimiter, escapeFormulae: FORMULA_PATTERN });
+}

@@ -1,0 +1,2 @@
+export * from './ui/ScopePicker';
+export * from './model/useReportScope';

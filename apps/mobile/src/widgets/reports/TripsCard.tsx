@@ -1,0 +1,86 @@
+import { type ReportPeriod, sumNumbers } from '@eixo/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LineChart } from 'react-native-chart-kit/v2';
+
+import { type DayTripCount, openFigure } from '@/entities/report';
+import { useFormatter } from '@/shared/i18n';
+import { usePalette } from '@/shared/theme';
+import { Divider } from '@/shared/ui';
+
+import { ChartFrame } from './ChartFrame';
+import { FigureRow, PointStepper, ReportCard } from './ReportCard';
+
+const CHART_HEIGHT = 150;
+const MAX_DOTTED_DAY_COUNT = 31;
+/** Below this, the library places ticks at fractions of a trip. */
+const MIN_AXIS_TRIP_COUNT = 4;
+
+export function TripsCard({ days, period }: { days: DayTripCount[]; period: ReportPeriod }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDayAndMonth, formatNumber } = useFormatter();
+  const color = usePalette().tones.info.text;
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const selectedDay = days.find((day) => day.date === selectedDate);
+  const selectedIndex = selectedDay ? days.indexOf(selectedDay) : null;
+  const selectIndex = (index: number | null): void =>
+    setSelectedDate(index === null ? undefined : days[index]?.date);
+
+  const tripCounts = days.map((day) => day.tripCount);
+  const totalCount = sumNumbers(tripCounts);
+  const maxCount = Math.max(0, ...tripCounts);
+  const { startDate, endDate } = selectedDay
+    ? { startDate: selectedDay.date, endDate: selectedDay.date }
+    : period;
+
+  return (
+    <ReportCard
+      title={t('reports.titles.trips')}
+      summary={t('reports.trips.average', {
+        value: formatNumber(totalCount / days.length, totalCount < days.length ? 2 : 1),
+      })}
+      emptyHint={totalCount === 0 && t('reports.trips.empty')}
+    >
+      <ChartFrame>
+        {(frame) => (
+          <LineChart
+            {...frame}
+            height={CHART_HEIGHT}
+            accessibilityLabel={t('reports.trips.description', { totalCount, maxCount })}
+            data={days.map((day) => ({ ...day }))}
+            xKey="date"
+            series={[{ yKey: 'tripCount', color, strokeWidth: days.length > MAX_DOTTED_DAY_COUNT ? 1.5 : 2 }]}
+            showDots={days.length <= MAX_DOTTED_DAY_COUNT}
+            showHorizontalGridLines
+            yDomain={{ min: 0, max: Math.max(MIN_AXIS_TRIP_COUNT, maxCount), nice: true }}
+            labelStrategy="skip"
+            labelMinGap={16}
+            formatXLabel={(date) => formatDayAndMonth(String(date))}
+            formatYLabel={(count) => formatNumber(count)}
+            crosshair
+            // An index outside the data keeps the selection controlled while no day is selected.
+            selectedIndex={selectedIndex ?? -1}
+            interaction={{
+              mode: 'tap',
+              onSelect: ({ index }) => selectIndex(index === selectedIndex ? null : index),
+            }}
+          />
+        )}
+      </ChartFrame>
+      <Divider />
+      {days.length > 1 && (
+        <PointStepper
+          pointCount={days.length}
+          selectedIndex={selectedIndex}
+          selectedLabel={selectedDay && formatDate(selectedDay.date)}
+          onSelect={selectIndex}
+        />
+      )}
+      <FigureRow
+        label={t('reports.figures.trips')}
+        value={formatNumber(selectedDay?.tripCount ?? totalCount)}
+        onPress={() => openFigure({ figure: 'trips', startDate, endDate })}
+      />
+    </ReportCard>
+  );
+}
