@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { pixKeyInputSchema } from '../finance/pix';
 import { companySchema } from './schemas';
 
 /** One zone per UTC offset in Brazil. */
@@ -10,16 +11,17 @@ export const BRAZILIAN_TIME_ZONES = [
   'America/Noronha',
 ] as const;
 
-export const companyDetailsInputSchema = companySchema.pick({
-  name: true,
-  taxId: true,
-  city: true,
-  phone: true,
-  email: true,
-  timeZone: true,
-  pixKey: true,
-  requireCiot: true,
-});
+export const companyDetailsInputSchema = companySchema
+  .pick({
+    name: true,
+    taxId: true,
+    city: true,
+    phone: true,
+    email: true,
+    timeZone: true,
+    requireCiot: true,
+  })
+  .extend({ pixKey: pixKeyInputSchema });
 export type CompanyDetailsInput = z.infer<typeof companyDetailsInputSchema>;
 
 export const companyTermsInputSchema = companySchema.pick({

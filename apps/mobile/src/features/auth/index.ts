@@ -1,4 +1,5 @@
 export * from './api/account';
+export * from './ui/AccountFooter';
 export * from './ui/PasswordField';
 export * from './ui/RoadIllustration';
 export * from './ui/SignOutButton';

@@ -8,20 +8,20 @@ import { useSession } from '@/shared/session';
 import { EmptyState, LoadingState } from '@/shared/ui';
 import { AccountScreen } from '@/widgets/screen';
 
-/** Shown while the `users` document loads, and to a deactivated user. */
+/** Shown while the `users` document loads, and to a deactivated or erased user. */
 export function AccountStatusPage(): ReactNode {
   const { t } = useTranslation();
-  const { status } = useSession();
+  const session = useSession();
   const { firestore } = useServices().firebase;
   const reconnect = (): Promise<void> => disableNetwork(firestore).then(() => enableNetwork(firestore));
 
   return (
     <AccountScreen bottomBar={<SignOutButton />}>
-      {status === 'deactivated' ? (
+      {session.status === 'deactivated' ? (
         <EmptyState
-          icon="lock-closed-outline"
-          title={t('auth.deactivated.title')}
-          hint={t('auth.deactivated.hint')}
+          icon={session.isErased ? 'shield-checkmark-outline' : 'lock-closed-outline'}
+          title={t(session.isErased ? 'auth.erased.title' : 'auth.deactivated.title')}
+          hint={t(session.isErased ? 'auth.erased.hint' : 'auth.deactivated.hint')}
         />
       ) : (
         <LoadingState onRetry={reconnect} />

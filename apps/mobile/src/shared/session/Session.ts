@@ -14,9 +14,11 @@ const CACHED_USER_KEY = 'eixo.cachedUser';
 
 const LISTENER_RETRY_DELAY_MS = 5_000;
 
-export type SessionState =
-  | { status: 'starting' | 'signedOut' | 'loadingUser' | 'needsCompany' | 'deactivated' }
-  | { status: 'ready'; user: User; workspace: Workspace };
+type ClosedState =
+  | { status: 'starting' | 'signedOut' | 'loadingUser' | 'needsCompany' }
+  | { status: 'deactivated'; isErased: boolean };
+
+export type SessionState = ClosedState | { status: 'ready'; user: User; workspace: Workspace };
 
 /** Follows the signed-in account and its `users` document, and opens the workspace that they allow. */
 export class Session {
@@ -48,25 +50,29 @@ export class Session {
 
     // The cached user opens the app without a network.
     if (cachedUser?.id === userId) await this.openWorkspace(cachedUser);
-    else await this.eraseCache(userId ? 'loadingUser' : 'signedOut');
+    else await this.eraseCache({ status: userId ? 'loadingUser' : 'signedOut' });
 
     if (userId) this.followUser(userId);
   }
 
   private followUser(userId: string): void {
+    let isFollowing = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = onSnapshot(
       doc(this.services.firebase.firestore, 'users', userId),
       { includeMetadataChanges: true },
       (snapshot) => {
         if (snapshot.metadata.fromCache) return;
-        void this.runExclusively(() => this.applyUser(userId, readSnapshot<User>(snapshot)?.data ?? null));
+        const user = readSnapshot<User>(snapshot)?.data ?? null;
+        // A snapshot can be queued behind the task that stops this listener.
+        void this.runExclusively(() => (isFollowing ? this.applyUser(userId, user) : undefined));
       },
       () => {
         retryTimer = setTimeout(() => this.followUser(userId), LISTENER_RETRY_DELAY_MS);
       },
     );
     this.stopFollowingUser = () => {
+      isFollowing = false;
       unsubscribe();
       clearTimeout(retryTimer);
     };
@@ -74,11 +80,12 @@ export class Session {
 
   private async applyUser(userId: string, user: User | null): Promise<void> {
     if (this.services.firebase.auth.currentUser?.uid !== userId) return;
-    if (!user?.active) return this.eraseCache(user ? 'deactivated' : 'needsCompany');
+    if (!user) return this.eraseCache({ status: 'needsCompany' });
+    if (!user.active) return this.eraseCache({ status: 'deactivated', isErased: user.erasedAt !== null });
 
     const workspace = this.getWorkspace();
     const hasSameAccess = workspace?.role === user.role && workspace.actor.companyId === user.companyId;
-    if (!hasSameAccess) await this.eraseCache('loadingUser');
+    if (!hasSameAccess) await this.eraseCache({ status: 'loadingUser' });
     await this.services.storage.setItem(CACHED_USER_KEY, JSON.stringify(user));
 
     if (hasSameAccess) this.state.setState({ status: 'ready', user, workspace }, true);
@@ -92,10 +99,10 @@ export class Session {
     this.state.setState({ status: 'ready', user, workspace }, true);
   }
 
-  private async eraseCache(nextStatus: Exclude<SessionState['status'], 'ready'>): Promise<void> {
+  private async eraseCache(nextState: ClosedState): Promise<void> {
     const workspace = this.getWorkspace();
     workspace?.stop();
-    this.state.setState({ status: nextStatus }, true);
+    this.state.setState(nextState, true);
 
     const cachedUser = await this.readCachedUser();
     if (!cachedUser) return;

@@ -23,6 +23,20 @@ export const auth = {
     submit: 'Send link',
     sent: 'If {{email}} has an account, the link is on its way.',
   },
+  welcome: {
+    create: 'New company',
+    join: 'Join with a code',
+    signedInAs: 'Signed in as {{email}}',
+    deleteAccount: 'Delete account',
+    deleteTitle: 'Delete this account?',
+    deleteMessage: 'The sign-in of {{email}} is erased. It belongs to no company, so nothing else is stored.',
+  },
+  join: {
+    title: 'Join your team',
+    subtitle: 'Enter the code from the invitation that your manager sent.',
+    code: 'Invitation code',
+    submit: 'Join company',
+  },
   company: {
     title: 'Set up your company',
     subtitle: 'You’ll be its manager, and can invite your team later.',
@@ -32,12 +46,25 @@ export const auth = {
     submit: 'Create company',
   },
   deactivated: { title: 'Your access is turned off', hint: 'Ask your company’s manager to turn it back on.' },
+  erased: {
+    title: 'Your account was deleted',
+    hint: 'Your name and e-mail were erased, and company data was removed from this phone.',
+  },
   errors: {
     accountDisabled: 'This account is disabled.',
     alreadyMember: 'This account already belongs to a company.',
     emailInUse: 'This e-mail already has an account. Sign in instead.',
+    invitationExpired: 'This code has expired. Ask your manager for a new one.',
+    invitationForOtherEmail:
+      'This code is for another e-mail address. Sign in with the one that was invited.',
+    invitationRevoked: 'This invitation was revoked. Ask your manager for a new one.',
+    invitationUsed: 'This code was already used. Ask your manager for a new one.',
+    malformedInvitationCode: 'A code has 12 letters and digits.',
     passwordTooShort: 'Use at least 8 characters.',
+    recentSignInRequired: 'For your safety, sign out and sign in again first.',
     tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+    tooManyCodeAttempts: 'Too many attempts. Try again in {{minuteCount}} min.',
     wrongCredentials: 'Wrong e-mail or password.',
+    wrongInvitationCode: 'No invitation has this code. Check it against the latest one that you received.',
   },
 };

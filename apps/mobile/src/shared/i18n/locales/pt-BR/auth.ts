@@ -25,6 +25,21 @@ export const auth: typeof english = {
     submit: 'Enviar link',
     sent: 'Se {{email}} tiver uma conta, o link está a caminho.',
   },
+  welcome: {
+    create: 'Nova empresa',
+    join: 'Tenho um convite',
+    signedInAs: 'Conectado como {{email}}',
+    deleteAccount: 'Excluir conta',
+    deleteTitle: 'Excluir esta conta?',
+    deleteMessage:
+      'O acesso de {{email}} é apagado. A conta não pertence a nenhuma empresa, então não há outros dados.',
+  },
+  join: {
+    title: 'Entre na sua equipe',
+    subtitle: 'Digite o código do convite que seu gerente enviou.',
+    code: 'Código do convite',
+    submit: 'Entrar na empresa',
+  },
   company: {
     title: 'Cadastre sua empresa',
     subtitle: 'Você será o gerente e poderá convidar sua equipe depois.',
@@ -34,12 +49,24 @@ export const auth: typeof english = {
     submit: 'Criar empresa',
   },
   deactivated: { title: 'Seu acesso está desativado', hint: 'Peça ao gerente da empresa para reativá-lo.' },
+  erased: {
+    title: 'Sua conta foi excluída',
+    hint: 'Seu nome e seu e-mail foram apagados, e os dados da empresa saíram deste celular.',
+  },
   errors: {
     accountDisabled: 'Esta conta está desativada.',
     alreadyMember: 'Esta conta já pertence a uma empresa.',
     emailInUse: 'Este e-mail já tem uma conta. Entre com ele.',
+    invitationExpired: 'Este código expirou. Peça um novo ao seu gerente.',
+    invitationForOtherEmail: 'Este código é de outro e-mail. Entre com o endereço que foi convidado.',
+    invitationRevoked: 'Este convite foi revogado. Peça um novo ao seu gerente.',
+    invitationUsed: 'Este código já foi usado. Peça um novo ao seu gerente.',
+    malformedInvitationCode: 'O código tem 12 letras e números.',
     passwordTooShort: 'Use pelo menos 8 caracteres.',
+    recentSignInRequired: 'Por segurança, saia e entre de novo antes.',
     tooManyAttempts: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
+    tooManyCodeAttempts: 'Muitas tentativas. Tente de novo em {{minuteCount}} min.',
     wrongCredentials: 'E-mail ou senha incorretos.',
+    wrongInvitationCode: 'Nenhum convite tem este código. Confira com o último que você recebeu.',
   },
 };

@@ -1,0 +1,1 @@
+export { CompanyDetailsPage as default } from '@/pages/company/CompanyDetailsPage';

@@ -1,0 +1,1 @@
+export { CompanyRatesPage as default } from '@/pages/company/CompanyRatesPage';

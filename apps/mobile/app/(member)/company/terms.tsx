@@ -1,0 +1,1 @@
+export { CompanyTermsPage as default } from '@/pages/company/CompanyTermsPage';

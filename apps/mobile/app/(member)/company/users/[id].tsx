@@ -1,0 +1,1 @@
+export { UserDetailPage as default } from '@/pages/company/UserDetailPage';

@@ -1,0 +1,1 @@
+export { DeletionPage as default } from '@/pages/settings/DeletionPage';

@@ -1,0 +1,32 @@
+import { type Invitation, isInvitationExpired } from '@eixo/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/shared/services';
+import { Badge, Row } from '@/shared/ui';
+
+export function InvitationRow({
+  invitation,
+  onPress,
+}: {
+  invitation: Invitation;
+  onPress?(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isExpired = isInvitationExpired(invitation, useServices().clock.now());
+  return (
+    <Row
+      icon="mail-outline"
+      title={invitation.email}
+      subtitle={t(`common.roles.${invitation.role}`)}
+      trailing={
+        isExpired ? (
+          <Badge label={t('team.invitation.expired')} tone="warning" />
+        ) : (
+          <Badge label={t('team.invitation.pending')} tone="info" />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
