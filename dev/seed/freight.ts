@@ -116,6 +116,7 @@ export function addTransportDocument(
   const document = builder.add('taxDocuments', dayOffset, {
     loadId: load.id,
     reference: formatReference('loads', load.number),
+    subjectName: load.customerName,
     number: load.number,
     accessKey: keyBody + calculateAccessKeyCheckDigit(keyBody),
     issuedAt: builder.getInstant(dayOffset),

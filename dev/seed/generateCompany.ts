@@ -33,11 +33,10 @@ export function generateCompany(options: CompanyOptions): GeneratedCompany {
   const examples = addOpenWork(builder, registry);
 
   const metadata = { companyId, createdAt: builder.getInstant(0), updatedBy: SYSTEM_USER_ID };
-  const counters = (['quotes', 'loads', 'trips'] as const).map((collection) => ({
-    ...metadata,
-    id: `${companyId}_${collection}`,
-    lastNumber: builder.lastNumbers[collection],
-  }));
+  const { quotes, loads, trips } = builder.lastNumbers;
+  const counters = Object.entries({ quotes, loads, trips, transport_production_1: loads }).map(
+    ([sequence, lastNumber]) => ({ ...metadata, id: `${companyId}_${sequence}`, lastNumber }),
+  );
   const plateReservations = registry.crews.map(({ vehicle }) => ({
     ...metadata,
     id: `${companyId}_${vehicle.plateKey}`,

@@ -6,6 +6,7 @@ import {
   calculateAccessKeyCheckDigit,
   type CalendarDate,
   DEFAULT_TIME_ZONE,
+  EMPTY_FISCAL_SETTINGS,
   EMPTY_LOAD,
   EMPTY_TRIP,
   getBusinessDate,
@@ -189,6 +190,9 @@ const DEFAULT_FIELDS = {
     loadId: 'load',
     tripId: null,
     reference: 'L-0900',
+    subjectName: 'Móveis Aurora',
+    pendingEvent: null,
+    cancellationReason: '',
     status: 'authorized',
     environment: 'production',
     series: 1,
@@ -199,6 +203,13 @@ const DEFAULT_FIELDS = {
     issuedAt: new Date().toISOString(),
     issuedDate: getRelativeDate(),
   }),
+  taxDocumentContents: (): RecordFields<'taxDocumentContents'> => ({
+    totalCents: 307_000,
+    xml: '<cteProc/>',
+    request: null,
+    queryTimes: [],
+  }),
+  fiscalSettings: (): RecordFields<'fiscalSettings'> => EMPTY_FISCAL_SETTINGS,
   financeEntries: (): RecordFields<'financeEntries'> =>
     buildEntryFields({
       kind: 'receivable',

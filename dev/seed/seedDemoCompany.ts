@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { type GeneratedCompany, generateCompany } from './generateCompany';
+import { buildTaxDocumentContents } from './taxDocumentContents';
 import { createLogin, runWithoutTriggers, writeRecords } from './writeRecords';
 
 export const DEMO_PASSWORD = 'eixo-demo';
@@ -30,6 +31,7 @@ export async function seedDemoCompany({ isUnique = false } = {}): Promise<DemoCo
     truckCount: 6,
     customerCount: 8,
   });
+  company.records.taxDocumentContents = buildTaxDocumentContents(company.records);
   await storeCompany(company, DEMO_PASSWORD);
   return company;
 }
