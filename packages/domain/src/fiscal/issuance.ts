@@ -49,3 +49,8 @@ export function listManifestProblems(trip: Pick<Trip, 'status' | 'vehicleId' | '
     trip.loadIds.length === 0 && new DomainError('fiscal.loadsMissing'),
   ].filter((problem) => problem !== false);
 }
+
+/** Whether the stored XML has an authorization, which stays true after a cancellation or closing. */
+export function hasAuthorizedXml({ protocol }: TaxDocument): boolean {
+  return protocol !== null;
+}

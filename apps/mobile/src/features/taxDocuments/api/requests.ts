@@ -1,4 +1,9 @@
-import type { IssueTaxDocumentRequest, IssueTaxDocumentResult, TaxDocument } from '@eixo/domain';
+import type {
+  IssueTaxDocumentRequest,
+  IssueTaxDocumentResult,
+  TaxDocument,
+  TaxDocumentPrintout,
+} from '@eixo/domain';
 
 import type { Workspace } from '@/shared/session';
 
@@ -19,4 +24,11 @@ export function cancelTaxDocument(
 
 export function closeManifest(workspace: Workspace, documentId: string): Promise<TaxDocument> {
   return workspace.call('closeManifest', { documentId });
+}
+
+export function getTaxDocumentPrintout(
+  workspace: Workspace,
+  documentId: string,
+): Promise<TaxDocumentPrintout> {
+  return workspace.call('getTaxDocumentPrintout', { documentId });
 }

@@ -1,0 +1,1 @@
+export { TaxDocumentDetailPage as default } from '@/pages/taxDocuments/TaxDocumentDetailPage';

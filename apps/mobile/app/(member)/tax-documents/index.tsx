@@ -1,0 +1,1 @@
+export { TaxDocumentListPage as default } from '@/pages/taxDocuments/TaxDocumentListPage';
