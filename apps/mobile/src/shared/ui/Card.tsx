@@ -75,7 +75,7 @@ const useStyles = defineStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  summary: { padding: spacing.screen, borderWidth: 0, backgroundColor: palette.summary },
+  summary: { borderWidth: 0, backgroundColor: palette.summary },
   rowGroup: { paddingVertical: spacing.xs, gap: 0 },
   section: { marginTop: spacing.sm },
 }));

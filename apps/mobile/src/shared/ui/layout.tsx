@@ -1,8 +1,9 @@
-import { spacing } from '@eixo/design-tokens';
-import type { ReactNode } from 'react';
+import { spacing, summaryColors } from '@eixo/design-tokens';
+import { type ReactNode, use } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { usePalette } from '../theme';
+import { SummaryContext } from './Text';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -35,5 +36,6 @@ export function Inline({
 }
 
 export function Divider(): ReactNode {
-  return <View style={{ height: 1, backgroundColor: usePalette().border }} />;
+  const { border } = usePalette();
+  return <View style={{ height: 1, backgroundColor: use(SummaryContext) ? summaryColors.border : border }} />;
 }

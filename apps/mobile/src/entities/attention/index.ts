@@ -1,0 +1,2 @@
+export * from './AttentionRow';
+export * from './queries';

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/shared/i18n';
+import { useSyncStatus } from '@/shared/session';
+import { Notice } from '@/shared/ui';
+
+export function HistoryProgress(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const recordCount = useSyncStatus((status) => (status.isHistoryComplete ? 0 : status.historyRecordCount));
+  if (recordCount === 0) return null;
+  return (
+    <Notice
+      tone="info"
+      icon="cloud-download-outline"
+      message={t('common.states.loadingHistory', { recordCount: formatNumber(recordCount) })}
+    />
+  );
+}

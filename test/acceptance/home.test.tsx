@@ -1,0 +1,46 @@
+import { act, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { buildInvoiceKey, getRelativeDate, TestCompany } from '../support/testCompany';
+import { createTestPhone } from '../support/testPhone';
+
+test("a tile's count follows a colleague's change", async () => {
+  const company = await TestCompany.create();
+  await renderApp(company.manager);
+  await screen.findByRole('button', { name: 'Open quotes: 0' });
+
+  await company.add('quotes');
+
+  expect(await screen.findByRole('button', { name: 'Open quotes: 1' })).toBeOnTheScreen();
+});
+
+test('the counts roll over when the app returns to the foreground on the next day', async () => {
+  const company = await TestCompany.create();
+  await company.add('quotes', { validUntil: getRelativeDate() });
+  const phone = createTestPhone();
+  await renderApp(company.manager, undefined, phone);
+  await screen.findByRole('button', { name: 'Open quotes: 1' });
+
+  phone.clock.now = () => new Date(Date.now() + 86_400_000);
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([event, listener]) => event === 'change' && listener('active'),
+    ),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Open quotes: 0' })).toBeOnTheScreen();
+});
+
+test('the search finds a load by its invoice key while offline', async () => {
+  const company = await TestCompany.create();
+  await company.add('loads', { number: 42, invoiceKeys: [buildInvoiceKey(77)] });
+  const { connectivity } = await renderApp(company.manager);
+  connectivity.setOnline(false);
+
+  await pressButton('Search');
+  await screen.findByText('Find anything, even offline');
+  await fillField('Search', buildInvoiceKey(77));
+
+  expect(await screen.findByText(/L-0042/)).toBeOnTheScreen();
+});
