@@ -1,1 +1,1 @@
-export {};
+export { logService, voidService } from './services';

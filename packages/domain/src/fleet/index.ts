@@ -4,3 +4,5 @@ export * from './odometer';
 export * from './savePlan';
 export * from './saveVehicle';
 export * from './schemas';
+export * from './serviceLog';
+export * from './serviceVoiding';

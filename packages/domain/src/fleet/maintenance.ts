@@ -1,6 +1,6 @@
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '../core';
 import { calculateKmPerDay, type Odometer } from './odometer';
-import type { MaintenancePlan } from './schemas';
+import type { MaintenancePlan, ServiceRecord } from './schemas';
 
 const DUE_SOON_PROGRESS = 0.9;
 const MAX_FORECAST_DAYS = 3650;
@@ -90,4 +90,14 @@ export function forecastPlan(
   if (estimatedDate && (!fixedDate || estimatedDate < fixedDate))
     return { date: estimatedDate, isEstimate: true };
   return fixedDate ? { date: fixedDate, isEstimate: false } : null;
+}
+
+export type PlanBaseline = Pick<MaintenancePlan, 'lastKm' | 'lastDate'>;
+
+/** A plan's baseline after a service of its type. A back-dated service never rewinds it. */
+export function advancePlanBaseline(
+  { lastKm, lastDate }: PlanBaseline,
+  { odometerKm, date }: Pick<ServiceRecord, 'odometerKm' | 'date'>,
+): PlanBaseline {
+  return { lastKm: Math.max(lastKm, odometerKm), lastDate: date > lastDate ? date : lastDate };
 }

@@ -80,5 +80,7 @@ export const serviceRecordSchema = recordSchema.extend({
   photoPaths: photoPathsSchema,
   payableId: idSchema.nullable(),
   voidedAt: instantSchema.nullable(),
+  /** The plans that the service reset, as they were before it, so that voiding it can restore them. */
+  planBaselines: z.array(z.object({ planId: idSchema, lastKm: countSchema, lastDate: calendarDateSchema })),
 });
 export type ServiceRecord = z.infer<typeof serviceRecordSchema>;

@@ -1,0 +1,1 @@
+export { ServiceDetailPage as default } from '@/pages/fleet/ServiceDetailPage';

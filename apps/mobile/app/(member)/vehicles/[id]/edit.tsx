@@ -1,0 +1,1 @@
+export { EditVehiclePage as default } from '@/pages/fleet/VehicleFormPage';

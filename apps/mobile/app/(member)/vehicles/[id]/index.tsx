@@ -1,0 +1,1 @@
+export { VehicleDetailPage as default } from '@/pages/fleet/VehicleDetailPage';

@@ -1,0 +1,1 @@
+export { NewVehiclePage as default } from '@/pages/fleet/VehicleFormPage';

@@ -1,0 +1,56 @@
+import type { ServiceType } from '@eixo/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncBadge } from '@/entities/outbox';
+import { useFormatter } from '@/shared/i18n';
+import { Badge, Column, Icon, type IconName, Inline, memoizeRow, Row, Text } from '@/shared/ui';
+
+import type { ServiceItem } from './useServiceItems';
+
+const SERVICE_ICONS: Record<ServiceType, IconName> = {
+  oilChange: 'water-outline',
+  tyres: 'disc-outline',
+  brakes: 'stop-circle-outline',
+  inspection: 'clipboard-outline',
+  tachograph: 'speedometer-outline',
+  repair: 'build-outline',
+  refuelling: 'flame-outline',
+  other: 'construct-outline',
+};
+
+/** Nothing for a synced service that counts. */
+export function ServiceBadge({ item: { service, syncState } }: { item: ServiceItem }): ReactNode {
+  const { t } = useTranslation();
+  if (syncState !== 'synced') return <SyncBadge status={syncState} />;
+  return service.voidedAt && <Badge label={t('fleet.service.voided')} tone="neutral" />;
+}
+
+export const ServiceRow = memoizeRow(function ServiceRow({ item }: { item: ServiceItem }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDistance, formatMoney } = useFormatter();
+  const { service } = item;
+  return (
+    <Row
+      title={t(`fleet.serviceTypes.${service.type}`)}
+      subtitle={`${formatDate(service.date)} · ${formatDistance(service.odometerKm)}`}
+      icon={SERVICE_ICONS[service.type]}
+      tone={service.type === 'refuelling' || service.voidedAt ? 'neutral' : 'brand'}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <Inline gap="xs">
+            {service.photoPaths.length > 0 && <Icon name="image-outline" size={14} color="muted" />}
+            {service.costCents > 0 && !service.voidedAt && (
+              <Text variant="detail" weight="semibold" tabular>
+                {formatMoney(service.costCents)}
+              </Text>
+            )}
+          </Inline>
+          <ServiceBadge item={item} />
+        </Column>
+      }
+      onPress={() => router.push(`/fleet/services/${service.id}`)}
+    />
+  );
+});

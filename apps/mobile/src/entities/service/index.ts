@@ -1,0 +1,4 @@
+export * from './openServiceForm';
+export * from './queries';
+export * from './ServiceRow';
+export * from './useServiceItems';

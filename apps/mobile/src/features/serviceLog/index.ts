@@ -1,0 +1,3 @@
+export * from './model/useServiceForm';
+export * from './model/useVoidAction';
+export * from './ui/ServiceFields';

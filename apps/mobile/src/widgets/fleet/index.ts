@@ -1,0 +1,4 @@
+export * from './OdometerCard';
+export * from './PlanSection';
+export * from './ServiceSections';
+export * from './SpecificationSection';

@@ -1,0 +1,28 @@
+import { captureScreens } from './captureScreens';
+
+captureScreens('reports', 'manager', async ({ app, texts: { reports, common }, capture }) => {
+  const scrollToTitle = (title: string) =>
+    app.findText(title).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+
+  await capture('reports', '/reports');
+  await app.page.getByTestId('bar-revenueCents-3').click();
+  await capture('reports-month');
+  await scrollToTitle(reports.titles.trips);
+  await capture('reports-vehicles');
+  await scrollToTitle(reports.titles.customers);
+  await capture('reports-customers');
+  await app.press(reports.presets.month, 'tab');
+  await capture('reports-one-month');
+  await app.press(reports.presets.year, 'tab');
+  await capture('reports-year');
+  await app.press(reports.presets.custom, 'tab');
+  await capture('reports-period');
+  await app.press(common.actions.close);
+  await app.press(reports.export.title);
+  await capture('reports-export');
+  await app.press(common.actions.close);
+  await app.press(/^[A-Z]{3}\d\w\d\d: /);
+  await capture('reports-records');
+});
+
+captureScreens('reports empty', 'emptyCompany', ({ capture }) => capture('reports-empty', '/reports'));
