@@ -1,4 +1,5 @@
 import {
+  acceptsManifest,
   billTransportDocument,
   cancelUnpaidReceivable,
   getBusinessDate,
@@ -63,10 +64,10 @@ export async function recordOutcome(
     if (outcome.status === 'cancelled') await cancelUnpaidReceivable(transaction, settledDocument);
     return settledDocument;
   }
-  // The trip may have been delivered while the manifest's issuance or cancellation was pending.
+  // The trip may have ended while the manifest's issuance or cancellation was pending.
   const trip = await transaction.get('trips', getTaxDocumentSubjectId(document));
   const isClosingDue =
-    trip.deliveredAt !== null && settledDocument.status === 'authorized' && document.pendingEvent !== 'close';
+    !acceptsManifest(trip) && settledDocument.status === 'authorized' && document.pendingEvent !== 'close';
   return isClosingDue
     ? storeEventRequest(transaction, document.id, { pendingEvent: 'close' })
     : settledDocument;

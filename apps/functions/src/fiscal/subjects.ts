@@ -86,12 +86,18 @@ async function readCarriedLoad(
   environment: FiscalEnvironment,
 ): Promise<ManifestSubject['loads'][number]> {
   const customer = load.customerId === null ? null : await transaction.get('customers', load.customerId);
+  const charge = await transaction.find('loadCharges', load.id);
   const document = await findLatestDocument(transaction, 'transport', load.id);
   const isUsable =
     document?.status === 'authorized' &&
     document.pendingEvent === null &&
     document.environment === environment;
-  return { load, customer, transportDocument: isUsable ? document : null };
+  return {
+    load,
+    customer,
+    chargeCents: charge?.amountCents ?? null,
+    transportDocument: isUsable ? document : null,
+  };
 }
 
 /** The fields of a document that name its load or trip. */

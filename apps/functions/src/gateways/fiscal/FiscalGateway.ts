@@ -30,8 +30,15 @@ export interface ManifestSubject {
   driver: Driver | null;
   aggregate: Aggregate | null;
   aggregateBankAccount: AggregateBankAccount | null;
-  /** `transportDocument` is `null` unless the load has an authorized one. */
-  loads: { load: Load; customer: Customer | null; transportDocument: TaxDocument | null }[];
+  /** In the order in which they joined the trip. */
+  loads: {
+    load: Load;
+    customer: Customer | null;
+    /** `null` for a load without a charge. */
+    chargeCents: number | null;
+    /** `null` unless the load has an authorized one in the manifest's environment. */
+    transportDocument: TaxDocument | null;
+  }[];
 }
 
 /** The records that a document states. */
