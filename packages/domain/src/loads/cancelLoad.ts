@@ -1,6 +1,7 @@
-import { DomainError, formatReference } from '../core';
+import { DomainError } from '../core';
 import { isLiveTaxDocument } from '../fiscal/schemas';
 import type { RecordTransaction } from '../records';
+import { removeTripLoad } from '../trips';
 import { hasLoadDeparted } from './loadRules';
 
 /** Takes the load off its trip and cancels its receivable. Refuses while either, or its document, cannot be undone. */
@@ -10,13 +11,7 @@ export async function cancelLoad(transaction: RecordTransaction, loadId: string)
   if (hasLoadDeparted(load)) throw new DomainError('loads.alreadyDeparted');
   if (isLiveTaxDocument(load.taxDocument)) throw new DomainError('loads.documentIsLive');
 
-  if (load.trip) {
-    const trip = await transaction.get('trips', load.trip.id);
-    if (isLiveTaxDocument(trip.manifest)) {
-      throw new DomainError('loads.manifestIsLive', { trip: formatReference('trips', trip.number) });
-    }
-    await transaction.update('trips', trip.id, { loadIds: trip.loadIds.filter((id) => id !== loadId) });
-  }
+  if (load.trip) await removeTripLoad(transaction, load.trip.id, loadId);
 
   const charge = await transaction.find('loadCharges', loadId);
   if (charge?.receivableId) {
@@ -26,5 +21,5 @@ export async function cancelLoad(transaction: RecordTransaction, loadId: string)
     await transaction.update('loadCharges', loadId, { receivableId: null });
   }
 
-  await transaction.update('loads', loadId, { status: 'cancelled', trip: null });
+  await transaction.update('loads', loadId, { status: 'cancelled' });
 }

@@ -1,6 +1,6 @@
 import { isLiveTaxDocument } from '../fiscal/schemas';
 import type { LoadInput } from './loadInput';
-import type { Load } from './schemas';
+import type { Load, LoadCharge } from './schemas';
 
 const READY_FIELDS = ['customerId', 'volumeCount', 'weightKg'] as const;
 export type LoadReadyField = (typeof READY_FIELDS)[number];
@@ -28,10 +28,12 @@ export function hasLoadDeparted({ status }: Load): boolean {
   return status === 'inTransit' || status === 'delivered';
 }
 
-export function listLockedLoadFields(load: Load): (keyof LoadInput)[] {
+export function listLockedLoadFields(load: Load, charge: LoadCharge | null = null): (keyof LoadInput)[] {
   if (isLiveTaxDocument(load.taxDocument)) {
-    // A document can be issued for a draft without volumes, which must still be able to become ready.
-    return DOCUMENT_FIELDS.filter((field) => field !== 'volumeCount' || Boolean(load.volumeCount));
+    // A document can be issued without volumes or a charge. The load must still be able to become ready and be billed.
+    const isUnstated = (field: keyof LoadInput): boolean =>
+      (field === 'volumeCount' && !load.volumeCount) || (field === 'chargeCents' && !charge?.amountCents);
+    return DOCUMENT_FIELDS.filter((field) => !isUnstated(field));
   }
   // Invoice keys stay editable after departure, since the document may yet have to be corrected and issued.
   return hasLoadDeparted(load) ? ['volumeCount'] : [];

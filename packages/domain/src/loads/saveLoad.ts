@@ -58,7 +58,7 @@ export async function updateLoad(transaction: RecordTransaction, request: Update
   if (load.status === 'cancelled') throw new DomainError('loads.cancelled');
 
   const changes = getChangedFields({ ...load, chargeCents: charge?.amountCents || null }, request.changes);
-  if (listLockedLoadFields(load).some((field) => field in changes)) {
+  if (listLockedLoadFields(load, charge).some((field) => field in changes)) {
     throw new DomainError(
       isLiveTaxDocument(load.taxDocument) ? 'loads.lockedByDocument' : 'loads.lockedByDeparture',
     );

@@ -1,4 +1,5 @@
 export * from './FreightLines';
+export * from './priceGuides';
 export * from './queries';
 export * from './QuoteCard';
 export * from './QuoteStatusBadge';

@@ -1,1 +1,5 @@
 export * from './api/saveLoadChanges';
+export * from './model/useLoadActions';
+export * from './model/useLoadForm';
+export * from './ui/FiscalFields';
+export * from './ui/InvoiceKeysField';

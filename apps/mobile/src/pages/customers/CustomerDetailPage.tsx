@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCustomerHistory } from '@/entities/customer';
+import { LoadRow } from '@/entities/load';
+import { QuoteRow } from '@/entities/quote';
+import { useAnonymizeAction } from '@/features/anonymization';
 import { useRemovalActions } from '@/features/removal';
 import { useFormatter } from '@/shared/i18n';
 import { useCompany, useLocalQuery, useRecord, useToday } from '@/shared/session';
@@ -14,6 +17,7 @@ import {
   Card,
   DetailHeader,
   QueryView,
+  RowGroup,
   Section,
   SummaryCard,
   Text,
@@ -37,12 +41,13 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
   const company = useCompany();
   const history = useLocalQuery(getCustomerHistory, { customerId: customer.id, today: useToday() });
   const removalActions = useRemovalActions('customers', customer, customer.name);
+  const anonymizeAction = useAnonymizeAction('customers', customer);
   const { address } = customer;
 
   return (
     <Screen
       title={t('customers.detail.title')}
-      headerActions={<ActionMenu actions={removalActions} />}
+      headerActions={<ActionMenu actions={[...removalActions, anonymizeAction]} />}
       bottomBar={
         <ButtonRow
           buttons={[
@@ -67,19 +72,39 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
         subtitle={`${formatTaxId(customer.taxId)} · ${customer.city}`}
       />
       <QueryView query={history}>
-        {({ openCents, overdueCents, loadCount }) => (
-          <SummaryCard>
-            <Text variant="caption" color="muted">
-              {t('customers.detail.openBalance')}
-            </Text>
-            <Text variant="display">{formatMoney(openCents)}</Text>
-            <ValueRow
-              label={t('customers.detail.overdue')}
-              value={formatMoney(overdueCents)}
-              color={overdueCents > 0 ? 'danger' : 'text'}
-            />
-            <ValueRow label={t('customers.detail.loads')} value={String(loadCount)} />
-          </SummaryCard>
+        {({ openCents, overdueCents, loadCount, quotes, loads }) => (
+          <>
+            <SummaryCard>
+              <Text variant="caption" color="muted">
+                {t('customers.detail.openBalance')}
+              </Text>
+              <Text variant="display">{formatMoney(openCents)}</Text>
+              <ValueRow
+                label={t('customers.detail.overdue')}
+                value={formatMoney(overdueCents)}
+                color={overdueCents > 0 ? 'danger' : 'text'}
+              />
+              <ValueRow label={t('customers.detail.loads')} value={String(loadCount)} />
+            </SummaryCard>
+            {quotes.length > 0 && (
+              <Section title={t('customers.detail.recentQuotes')}>
+                <RowGroup>
+                  {quotes.map((quote) => (
+                    <QuoteRow key={quote.id} quote={quote} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+            {loads.length > 0 && (
+              <Section title={t('customers.detail.recentLoads')}>
+                <RowGroup>
+                  {loads.map((load) => (
+                    <LoadRow key={load.id} load={load} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+          </>
         )}
       </QueryView>
       <Section title={t('customers.sections.billing')}>

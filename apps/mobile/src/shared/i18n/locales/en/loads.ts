@@ -41,7 +41,6 @@ export const loads = {
   form: {
     lockedByDocument:
       'The CT-e states this load’s customer, cargo, invoices and charge. Cancel it to change them.',
-    lockedByDeparture: 'The load has left, so its volumes can no longer change.',
     chargeIsBilled: 'Also changes the receivable.',
     newCheckTitle: 'Check this load again?',
     newCheckMessage: 'Its volumes or invoices changed, so it goes back to the dock for a new check.',
@@ -119,8 +118,6 @@ export const loads = {
     unbilled: 'Unbilled',
     noCharge: 'No charge yet',
     noChargeHint: 'Enter the freight charge to bill this load.',
-    chargeHint: 'Billed when the CT-e is authorized',
-    setCharge: 'Enter charge',
     confirmTitle: 'Bill {{reference}} now?',
     confirmMessage:
       'This creates a receivable of {{amount}} from {{customer}}, due after their payment terms.',
@@ -158,7 +155,6 @@ export const loads = {
     invalidProductCode: 'An NCM has 8 digits.',
     lockedByDeparture: 'The load has left, so its volumes can no longer change.',
     lockedByDocument: 'The CT-e states what you changed. Cancel the CT-e first.',
-    manifestIsLive: 'Trip {{trip}} has an MDF-e. Cancel the MDF-e first.',
     receivableHasPayments: 'Its receivable has payments. Reverse them first.',
     receivableSettled: 'Its receivable has a payment or write-off, so the charge and customer cannot change.',
   },

@@ -42,7 +42,6 @@ export const loads: typeof english = {
   },
   form: {
     lockedByDocument: 'O CT-e declara cliente, carga, notas e frete. Cancele-o para alterar esses dados.',
-    lockedByDeparture: 'A carga já saiu, então os volumes não podem mais mudar.',
     chargeIsBilled: 'Altera também a conta a receber.',
     newCheckTitle: 'Conferir a carga de novo?',
     newCheckMessage: 'Os volumes ou as notas mudaram, então ela volta à doca para nova conferência.',
@@ -120,8 +119,6 @@ export const loads: typeof english = {
     unbilled: 'A faturar',
     noCharge: 'Sem valor de frete',
     noChargeHint: 'Informe o valor do frete para faturar.',
-    chargeHint: 'Faturada ao autorizar o CT-e',
-    setCharge: 'Informar frete',
     confirmTitle: 'Faturar {{reference}} agora?',
     confirmMessage:
       'Isso cria uma conta a receber de {{amount}} de {{customer}}, com vencimento no prazo do cliente.',
@@ -159,7 +156,6 @@ export const loads: typeof english = {
     invalidProductCode: 'O NCM tem 8 dígitos.',
     lockedByDeparture: 'A carga já saiu, então os volumes não podem mais mudar.',
     lockedByDocument: 'O CT-e declara o que você alterou. Cancele o CT-e primeiro.',
-    manifestIsLive: 'A viagem {{trip}} tem MDF-e. Cancele o MDF-e primeiro.',
     receivableHasPayments: 'A conta a receber tem pagamentos. Estorne-os primeiro.',
     receivableSettled: 'A conta a receber tem pagamento ou baixa, então o frete e o cliente não podem mudar.',
   },

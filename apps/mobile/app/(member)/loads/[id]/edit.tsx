@@ -1,0 +1,1 @@
+export { EditLoadPage as default } from '@/pages/loads/LoadFormPage';

@@ -1,0 +1,1 @@
+export { LoadDetailPage as default } from '@/pages/loads/LoadDetailPage';

@@ -1,0 +1,1 @@
+export { LoadListPage as default } from '@/pages/loads/LoadListPage';

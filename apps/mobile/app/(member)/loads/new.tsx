@@ -1,0 +1,1 @@
+export { NewLoadPage as default } from '@/pages/loads/LoadFormPage';

@@ -1,0 +1,1 @@
+export { EditQuotePage as default } from '@/pages/quotes/QuoteFormPage';

@@ -1,0 +1,1 @@
+export { QuoteDetailPage as default } from '@/pages/quotes/QuoteDetailPage';

@@ -1,0 +1,1 @@
+export { NewQuotePage as default } from '@/pages/quotes/QuoteFormPage';
