@@ -11,6 +11,9 @@ import {
   shortTextSchema,
 } from '../core';
 
+export const ENTRY_KINDS = ['receivable', 'payable'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
 export const FINANCE_CATEGORIES = [
   'freight',
   'aggregate',
@@ -26,7 +29,7 @@ export const FINANCE_CATEGORIES = [
 export type FinanceCategory = (typeof FINANCE_CATEGORIES)[number];
 
 export const financeEntrySchema = recordSchema.extend({
-  kind: z.enum(['payable', 'receivable']),
+  kind: z.enum(ENTRY_KINDS),
   status: z.enum(['open', 'partial', 'paid', 'cancelled']),
   /** What created the entry. Only the server creates entries that are not `manual`. */
   source: z.enum(['manual', 'load', 'advance', 'settlement', 'withholding', 'service']),
@@ -54,7 +57,6 @@ export const financeEntrySchema = recordSchema.extend({
   reminderAt: instantSchema.nullable(),
 });
 export type FinanceEntry = z.infer<typeof financeEntrySchema>;
-export type EntryKind = FinanceEntry['kind'];
 
 /** Immutable. A reversal has a negative `amountCents` and the id `<reversedPaymentId>-reversal`. */
 export const paymentSchema = recordSchema.extend({

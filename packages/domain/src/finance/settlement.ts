@@ -81,6 +81,12 @@ export function isSettleableTrip(trip: Trip): boolean {
   return trip.status === 'closed' && trip.aggregateId !== null;
 }
 
+export type SettledTrip = Trip & { settledAt: string; settlement: NonNullable<Trip['settlement']> };
+
+export function isSettledTrip(trip: Trip): trip is SettledTrip {
+  return trip.settlement !== null;
+}
+
 type TripPayable = Pick<NewEntry, 'source' | 'amountCents' | 'dueDate'> & Partial<NewEntry>;
 
 /** Returns `id`, or `null` for a zero amount, which creates nothing. */

@@ -1,3 +1,6 @@
+export * from './DebtorCard';
 export * from './EntryRow';
 export * from './queries';
 export * from './status';
+export * from './TotalCard';
+export * from './useSuggestedCents';

@@ -1,2 +1,3 @@
+export * from './PayeeAccount';
 export * from './PixCard';
 export * from './PixKeyField';

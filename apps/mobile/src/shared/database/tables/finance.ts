@@ -33,6 +33,7 @@ export const financeEntries: TableDefinition<FinanceEntry> = {
     'party_key, kind, is_open, due_date',
     'kind, due_date, status, amount_cents, customer_id, vehicle_id, trip_id',
     'customer_id, is_open, due_date',
+    'id, status, customer_id, vehicle_id, trip_id',
     'load_id',
     'trip_id',
     'vehicle_id, due_date',

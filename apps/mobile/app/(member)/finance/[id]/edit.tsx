@@ -1,0 +1,1 @@
+export { EditEntryPage as default } from '@/pages/finance/EntryFormPage';

@@ -1,0 +1,1 @@
+export { EntryDetailPage as default } from '@/pages/finance/EntryDetailPage';

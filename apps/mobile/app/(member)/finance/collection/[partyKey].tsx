@@ -1,0 +1,1 @@
+export { DebtorPage as default } from '@/pages/finance/DebtorPage';

@@ -1,0 +1,2 @@
+export { CollectionNotes } from './ui/CollectionNotes';
+export { ReminderSheet } from './ui/ReminderSheet';

@@ -1,0 +1,3 @@
+export { useCancelEntry } from './model/useCancelEntry';
+export { useEntryForm } from './model/useEntryForm';
+export { InstalmentPreview } from './ui/InstalmentPreview';
