@@ -1,11 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-/** Keeps the app at a phone's width in a desktop browser. */
+import { DeveloperPanel } from './DeveloperPanel';
+
+const MIN_PANEL_WINDOW_WIDTH = 820;
+
+/** Keeps the app at a phone's width in a desktop browser, with the developer panel beside it. */
 export function PreviewFrame({ children }: PropsWithChildren): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.page}>
       <View style={styles.phone}>{children}</View>
+      {width >= MIN_PANEL_WINDOW_WIDTH && <DeveloperPanel />}
     </View>
   );
 }

@@ -5,7 +5,6 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createFirebaseClients } from '@/shared/firebase';
 import type { Services } from '@/shared/services';
 
-import { createFakeLocation } from '../../test/fakes/device/fakeLocation';
 import { connectEmulators } from '../connectEmulators';
 import { DEFAULT_PORTS, FIREBASE_OPTIONS, LOOPBACK_HOST, shiftPorts } from '../environment';
 import { browserCapture } from './browserCapture';
@@ -14,6 +13,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDocuments } from './browserDocuments';
 import { openBrowserPhotoDirectory } from './browserPhotoDirectory';
 import { createSqlJsAdapter } from './sqlJsAdapter';
+import { browserLocation } from './standIns';
 
 export function createPreviewServices(): Services {
   const firebase = createFirebaseClients(initializeApp(FIREBASE_OPTIONS), browserLocalPersistence);
@@ -31,7 +31,7 @@ export function createPreviewServices(): Services {
     createId: () => crypto.randomUUID(),
     DatePicker: BrowserDatePicker,
     documents: browserDocuments,
-    location: createFakeLocation(),
+    location: browserLocation,
     capture: browserCapture,
     openAppSettings: async () => window.alert('A phone would open the system settings for Eixo.'),
   };

@@ -8,10 +8,11 @@ import { App } from '@/App';
 
 import { createPreviewServices } from './createPreviewServices';
 import { PreviewFrame } from './PreviewFrame';
+import { standIns } from './standIns';
 
 const services = createPreviewServices();
 
 // For browser tests and the developer console.
-Object.assign(window, { openRoute: router.push });
+Object.assign(window, { openRoute: router.push, standIns });
 
 registerRootComponent(() => createElement(PreviewFrame, null, createElement(App, { services })));

@@ -1,10 +1,11 @@
 import { spacing, type Tone } from '@eixo/design-tokens';
-import { abbreviateAccessKey, formatReference } from '@eixo/domain';
+import { abbreviateAccessKey } from '@eixo/domain';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getLoadTitle } from '@/entities/load';
 import { useLocalQuery } from '@/shared/session';
 import { Button, Card, Column, type IconName, IconTile, Inline, Sheet, Text } from '@/shared/ui';
 
@@ -98,8 +99,7 @@ function InvoiceOwner({ accessKey }: { accessKey: string }): ReactNode {
   const { t } = useTranslation();
   const load = useLocalQuery(findLoadOfInvoice, accessKey, { keepsPreviousData: false }).data;
   if (!load) return abbreviateAccessKey(accessKey);
-  const owner = [formatReference('loads', load.number), load.customerName].filter(Boolean).join(' · ');
-  return t('conferences.invoices.belongsTo', { owner });
+  return t('conferences.invoices.belongsTo', { owner: getLoadTitle(load) });
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ export const conferences = {
   list: {
     filters: { loading: 'To check', delivery: 'In transit', recent: 'Recent' },
     searchPlaceholder: 'Load or customer',
+    offline: 'Offline. You can keep checking.',
     inProgress: 'In progress',
     missingLoad: 'Deleted load',
     scan: 'Scan an invoice',
@@ -35,6 +36,8 @@ export const conferences = {
     receiverName: 'Received by',
     saveOk: 'Save OK',
     saveDiscrepancy: 'Save discrepancy',
+    confirmDiscrepancy: 'Confirm discrepancy',
+    saveAnyway: 'Save anyway',
     okBlocked: 'It cannot be OK. {{differences}}',
     unscannedTitle_one: '{{count}} invoice was not scanned',
     unscannedTitle_other: '{{count}} invoices were not scanned',
@@ -74,7 +77,6 @@ export const conferences = {
     removeMistyped: 'Remove mistyped key',
     none: 'This load lists no invoices.',
     seeAll: 'See all {{total}}',
-    key: 'Access key',
     states: { matched: 'Scanned', unscanned: 'Not scanned', flagged: 'Not in this load' },
   },
   volumes: {

@@ -8,6 +8,7 @@ export const conferences: typeof english = {
   list: {
     filters: { loading: 'A conferir', delivery: 'Em trânsito', recent: 'Recentes' },
     searchPlaceholder: 'Carga ou cliente',
+    offline: 'Sem conexão. Você pode continuar conferindo.',
     inProgress: 'Em andamento',
     missingLoad: 'Carga excluída',
     scan: 'Bipar uma nota',
@@ -43,6 +44,8 @@ export const conferences: typeof english = {
     receiverName: 'Recebido por',
     saveOk: 'Salvar OK',
     saveDiscrepancy: 'Salvar divergência',
+    confirmDiscrepancy: 'Confirmar divergência',
+    saveAnyway: 'Salvar assim',
     okBlocked: 'Não pode ser OK. {{differences}}',
     unscannedTitle_one: '{{count}} nota não foi lida',
     unscannedTitle_other: '{{count}} notas não foram lidas',
@@ -82,7 +85,6 @@ export const conferences: typeof english = {
     removeMistyped: 'Remover chave digitada errada',
     none: 'Esta carga não tem notas.',
     seeAll: 'Ver todas as {{total}}',
-    key: 'Chave de acesso',
     states: { matched: 'Lida', unscanned: 'Não lida', flagged: 'Não é desta carga' },
   },
   volumes: {

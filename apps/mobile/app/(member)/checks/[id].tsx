@@ -1,0 +1,1 @@
+export { ConferenceDetailPage as default } from '@/pages/conferences/ConferenceDetailPage';

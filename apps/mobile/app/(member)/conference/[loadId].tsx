@@ -1,0 +1,1 @@
+export { ConferencePage as default } from '@/pages/conferences/ConferencePage';

@@ -1,0 +1,101 @@
+import { radii, spacing, touchTargets, typeScale } from '@eixo/design-tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+
+import { describeVolumeCount } from '@/entities/conference';
+import { defineStyles, usePalette } from '@/shared/theme';
+import { Card, Column, Icon, Inline, MAX_FONT_SCALE, Text, Touchable } from '@/shared/ui';
+
+import type { ConferenceEditor } from '../model/useConferenceDraft';
+
+const MAX_DIGIT_COUNT = 8;
+
+/** The width of one figure at the `display` size, rounded up. */
+const DIGIT_WIDTH = 20;
+
+export function VolumeCounter({
+  editor: { draft, comparison, updateDraft },
+}: {
+  editor: ConferenceEditor;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const text = String(draft.volumesCounted ?? '');
+  const isMatching = comparison.volumesCounted === comparison.volumesExpected;
+
+  function typeCount(typedText: string): void {
+    if (!/^\d*$/.test(typedText)) return;
+    updateDraft(() => ({ volumesCounted: typedText === '' ? null : Number(typedText) }));
+  }
+
+  const buildStepButton = (step: 1 | -1): ReactNode => (
+    <Touchable
+      aria-label={t(step > 0 ? 'conferences.volumes.increase' : 'conferences.volumes.decrease')}
+      onPress={() =>
+        updateDraft(({ volumesCounted }) => ({ volumesCounted: Math.max(0, (volumesCounted ?? 0) + step) }))
+      }
+      style={styles.stepButton}
+    >
+      <Icon name={step > 0 ? 'add' : 'remove'} size={26} />
+    </Touchable>
+  );
+
+  return (
+    <Card>
+      <Inline gap="xs">
+        <Column gap="none" fill>
+          <Text weight="semibold">{t('conferences.volumes.title')}</Text>
+          <Text
+            aria-live="polite"
+            variant="detail"
+            weight="semibold"
+            color={text === '' ? 'muted' : isMatching ? 'success' : 'danger'}
+          >
+            {text === ''
+              ? t('conferences.volumes.expected', { expected: comparison.volumesExpected })
+              : describeVolumeCount(t, comparison)}
+          </Text>
+        </Column>
+        {buildStepButton(-1)}
+        <TextInput
+          aria-label={t('conferences.volumes.counted')}
+          value={text}
+          onChangeText={typeCount}
+          placeholder="0"
+          placeholderTextColor={palette.mutedText}
+          inputMode="numeric"
+          enterKeyHint="done"
+          maxLength={MAX_DIGIT_COUNT}
+          selectTextOnFocus
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[
+            styles.input,
+            { width: Math.max(touchTargets.gloved, text.length * DIGIT_WIDTH + spacing.md) },
+          ]}
+        />
+        {buildStepButton(1)}
+      </Inline>
+    </Card>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  stepButton: {
+    width: touchTargets.gloved,
+    height: touchTargets.gloved,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: palette.surfaceVariant,
+  },
+  input: {
+    height: touchTargets.gloved,
+    padding: 0,
+    fontSize: typeScale.display.fontSize,
+    fontFamily: typeScale.display.fontFamily,
+    textAlign: 'center',
+    color: palette.text,
+  },
+}));
