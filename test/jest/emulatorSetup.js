@@ -9,3 +9,11 @@ globalThis.self ??= globalThis;
 require('firebase/firestore').setLogLevel('error');
 
 afterEach(runCleanups);
+
+const { findMissingIndex, recordedQueries } = require('../support/indexCheck');
+
+afterEach(() => {
+  const missingIndexes = new Set(recordedQueries.splice(0).map(findMissingIndex).filter(Boolean));
+  if (missingIndexes.size > 0)
+    throw new Error(`firestore.indexes.json lacks: ${[...missingIndexes].join('; ')}`);
+});

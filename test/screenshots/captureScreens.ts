@@ -4,8 +4,9 @@ import * as english from '@/shared/i18n/locales/en';
 import * as portuguese from '@/shared/i18n/locales/pt-BR';
 
 import { DEMO_PASSWORD, type DemoCompany, seedDemoCompany } from '../../dev/seed/seedDemoCompany';
-import { type AppDriver, test } from '../e2e/support/AppDriver';
+import { type AppDriver, expect, test } from '../e2e/support/AppDriver';
 import { TestCompany } from '../support/testCompany';
+import { findAccessibilityProblems } from './findAccessibilityProblems';
 
 /** Between them, the variants cover both themes, both languages and the narrowest and widest phones. */
 const VARIANTS = [
@@ -20,7 +21,7 @@ export interface CaptureContext {
   demo: DemoCompany;
   /** The texts of the variant's language, for pressing a button: `texts.common.actions.more`. */
   texts: typeof english;
-  /** Opens `href` when it is given, waits for the screen's data, and saves `<name>.png`. */
+  /** Opens `href` when it is given, waits for the screen's data, saves `<name>.png` and checks its accessibility. */
   capture(name: string, href?: string): Promise<void>;
 }
 
@@ -51,6 +52,7 @@ export function captureScreens(
             await page.waitForTimeout(500);
             await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
             await page.screenshot({ path: `output/screenshots/${variantName}/${name}.png` });
+            expect.soft(await findAccessibilityProblems(page), `accessibility of ${name}`).toEqual([]);
           },
         });
       });

@@ -14,12 +14,16 @@ export interface MenuAction {
   onPress(): void;
 }
 
-/** The overflow button and its sheet. `false` entries are skipped; with no action it renders nothing. */
-export function ActionMenu({ actions }: { actions: (MenuAction | false)[] }): ReactNode {
+interface ActionMenuProps {
+  /** `false` entries are skipped. */
+  actions: (MenuAction | false)[];
+}
+
+/** The overflow button and its sheet. With no action it renders nothing. */
+export function ActionMenu({ actions }: ActionMenuProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const availableActions = actions.filter((action) => action !== false);
-  if (availableActions.length === 0) return null;
+  if (!actions.some(Boolean)) return null;
 
   return (
     <>
@@ -29,25 +33,38 @@ export function ActionMenu({ actions }: { actions: (MenuAction | false)[] }): Re
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('common.actions.more')} onDismiss={() => setIsOpen(false)}>
-          <Column gap="none">
-            {availableActions.map(({ label, icon, isDestructive, onPress }) => (
-              <Row
-                key={label}
-                title={label}
-                icon={icon}
-                tone={isDestructive ? 'danger' : 'neutral'}
-                titleColor={isDestructive ? 'danger' : 'text'}
-                trailing={null}
-                onPress={() => {
-                  setIsOpen(false);
-                  onPress();
-                }}
-              />
-            ))}
-          </Column>
-        </Sheet>
+        <ActionSheet title={t('common.actions.more')} actions={actions} onDismiss={() => setIsOpen(false)} />
       )}
     </>
+  );
+}
+
+/** `onDismiss` is also called before the chosen action runs. */
+export function ActionSheet({
+  title,
+  actions,
+  onDismiss,
+}: ActionMenuProps & { title: string; onDismiss(): void }): ReactNode {
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      <Column gap="none">
+        {actions
+          .filter((action) => action !== false)
+          .map(({ label, icon, isDestructive, onPress }) => (
+            <Row
+              key={label}
+              title={label}
+              icon={icon}
+              tone={isDestructive ? 'danger' : 'neutral'}
+              titleColor={isDestructive ? 'danger' : 'text'}
+              trailing={null}
+              onPress={() => {
+                onDismiss();
+                onPress();
+              }}
+            />
+          ))}
+      </Column>
+    </Sheet>
   );
 }

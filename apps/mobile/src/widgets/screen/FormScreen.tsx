@@ -15,12 +15,15 @@ interface FormScreenProps<Values extends FieldValues> extends Omit<ScreenProps, 
   submits: { label: string; action: InlineAction }[];
   /** Shown above the buttons, such as a live total. */
   summary?: ReactNode;
+  /** Called when the user leaves and confirms that the changes may be dropped. */
+  onDiscard?(): void;
 }
 
 export function FormScreen<Values extends FieldValues>({
   form,
   submits,
   summary,
+  onDiscard,
   children,
   ...screen
 }: FormScreenProps<Values>): ReactNode {
@@ -44,7 +47,7 @@ export function FormScreen<Values extends FieldValues>({
         </>
       }
     >
-      <UnsavedChangesGuard control={form.control} />
+      <UnsavedChangesGuard control={form.control} onDiscard={onDiscard} />
       <FieldOrder>{children}</FieldOrder>
     </Screen>
   );
@@ -53,15 +56,21 @@ export function FormScreen<Values extends FieldValues>({
 /** A component of its own, so that a change of `isDirty` does not render the form. */
 function UnsavedChangesGuard<Values extends FieldValues>({
   control,
+  onDiscard,
 }: {
   control: Control<Values>;
+  onDiscard?(): void;
 }): ReactNode {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const { isDirty } = useFormState({ control });
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSaveNavigation(control) || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isSaveNavigation(control)) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return null;
 }

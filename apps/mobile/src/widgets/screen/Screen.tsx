@@ -1,5 +1,5 @@
 import { spacing } from '@eixo/design-tokens';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, type RefreshControlProps, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ export interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   /** `false` leaves scrolling and padding to `children`. */
   isScrollable?: boolean;
   offlineMessage?: string;
+  scrollRef?: Ref<ScrollView>;
   refreshControl?: ReactElement<RefreshControlProps>;
 }
 
@@ -24,6 +25,7 @@ export function Screen({
   isScrollable = true,
   offlineMessage,
   refreshControl,
+  scrollRef,
   children,
   ...header
 }: ScreenProps): ReactNode {
@@ -37,6 +39,7 @@ export function Screen({
       <ConnectionBanner offlineMessage={offlineMessage} />
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

@@ -37,7 +37,7 @@ export function ScreenHeader({ title, isTab, headerContent, headerActions }: Scr
             </Text>
           )}
         </View>
-        <Inline gap="none" justify="flex-end" style={styles.actions}>
+        <Inline gap="none" justify="flex-end" style={headerContent ? styles.compactActions : styles.actions}>
           {headerActions}
         </Inline>
       </Inline>
@@ -50,5 +50,7 @@ const useStyles = defineStyles((palette) => ({
   bar: { minHeight: 60, paddingHorizontal: spacing.sm },
   tabBar: { paddingLeft: spacing.screen },
   title: { flex: 1, minWidth: 0 },
+  compactActions: { minWidth: spacing.md },
+  // As wide as the back button, which keeps the title centred.
   actions: { minWidth: touchTargets.standard },
 }));
