@@ -89,7 +89,7 @@ export const copyCustomerName = defineRecordTrigger(
     });
     await copyName(dependencies, 'customers', after, {
       collection: 'financeEntries',
-      selectRecords: (query) => selectRecords(query).where('kind', '==', 'receivable'),
+      selectRecords,
       getFields: ({ name }) => ({ partyName: name }),
     });
   },
@@ -152,6 +152,11 @@ export const copyAggregateName = defineRecordTrigger(
       collection: 'trips',
       selectRecords: selectOpenTrips('aggregateId', after.id),
       getFields: ({ name }) => ({ aggregateName: name }),
+    });
+    await copyName(dependencies, 'aggregates', after, {
+      collection: 'financeEntries',
+      selectRecords: (query) => query.where('aggregateId', '==', after.id),
+      getFields: ({ name }) => ({ partyName: name }),
     });
   },
 );

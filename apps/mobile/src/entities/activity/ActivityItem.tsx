@@ -9,6 +9,13 @@ import { useFormatter } from '@/shared/i18n';
 import { defineStyles } from '@/shared/theme';
 import { Column, Inline, Text } from '@/shared/ui';
 
+const STATUS_TEXT_AREAS = {
+  quotes: 'quotes',
+  loads: 'loads',
+  trips: 'trips',
+  financeEntries: 'finance',
+} as const;
+
 /** One event of the timeline. The line below its marker leads to the next older event. */
 export function ActivityItem({ event, isOldest }: { event: AuditEvent; isOldest: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +26,7 @@ export function ActivityItem({ event, isOldest }: { event: AuditEvent; isOldest:
   function formatValue(value: ActivityChange['after']): string {
     if (value === null) return '—';
     if (typeof value === 'number') return formatMoney(value);
-    return t(`team.activity.statuses.${event.collection}.${value}`, { defaultValue: '—' });
+    return t(`${STATUS_TEXT_AREAS[event.collection]}.statuses.${value}`, { defaultValue: '—' });
   }
 
   function describeChange({ field, before, after }: ActivityChange): string {

@@ -6,7 +6,8 @@ import { ChoiceSheet } from '@/shared/form';
 import { canOpenRoute } from '@/shared/navigation';
 import { usePreferences } from '@/shared/preferences';
 import { useWorkspace } from '@/shared/session';
-import { Row, RowGroup, Section } from '@/shared/ui';
+import { useOutboxState } from '@/shared/session/useOutbox';
+import { Badge, Row, RowGroup, Section } from '@/shared/ui';
 
 const LANGUAGES = ['system', 'en', 'pt-BR'] as const;
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -15,6 +16,7 @@ export function PhoneSection(): ReactNode {
   const { t } = useTranslation();
   const { role } = useWorkspace();
   const { preferences, updatePreferences } = usePreferences();
+  const unsentCount = useOutboxState(({ items }) => items.length);
   const [openSheet, setOpenSheet] = useState<'language' | 'theme' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -37,6 +39,7 @@ export function PhoneSection(): ReactNode {
           <Row
             icon="cloud-upload-outline"
             title={t('team.settings.outbox')}
+            trailing={unsentCount > 0 ? <Badge label={String(unsentCount)} tone="warning" /> : undefined}
             onPress={() => router.push('/outbox')}
           />
         )}

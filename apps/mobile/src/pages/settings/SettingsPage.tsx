@@ -7,6 +7,7 @@ import { ProfileSheet } from '@/features/team';
 import { useAction, useFeedback } from '@/shared/feedback';
 import { canOpenRoute } from '@/shared/navigation';
 import { useCompany, useCurrentUser, useWorkspace } from '@/shared/session';
+import { useOutboxState } from '@/shared/session/useOutbox';
 import { Avatar, Badge, Card, Column, Icon, Inline, Row, RowGroup, Section, Text } from '@/shared/ui';
 import { Screen } from '@/widgets/screen';
 
@@ -17,11 +18,16 @@ export function SettingsPage(): ReactNode {
   const { t } = useTranslation();
   const { role, services } = useWorkspace();
   const { confirm } = useFeedback();
+  const unsentCount = useOutboxState(({ items }) => items.length);
 
   const signOutAction = useAction(async () => {
+    const message = t('team.settings.signOutMessage');
     const isConfirmed = await confirm({
       title: t('team.settings.signOutTitle'),
-      message: t('team.settings.signOutMessage'),
+      message:
+        unsentCount > 0
+          ? `${t('team.settings.unsentWarning', { count: unsentCount })}\n\n${message}`
+          : message,
       confirmLabel: t('common.actions.signOut'),
     });
     if (isConfirmed) await signOut(services);

@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { CacheDatabase } from '../database';
 import { readSnapshot } from '../firebase';
+import { PhotoStore } from '../outbox';
 import type { DataServices } from '../services/services';
 import { Workspace } from './Workspace';
 
@@ -107,6 +108,7 @@ export class Session {
     const cachedUser = await this.readCachedUser();
     if (!cachedUser) return;
     await (workspace?.cache ?? new CacheDatabase(this.services, cachedUser.id)).erase();
+    await new PhotoStore(this.services, cachedUser.id).eraseCache();
     await this.services.storage.removeItem(CACHED_USER_KEY);
   }
 

@@ -14,7 +14,9 @@ export const team = {
     themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
     signOutTitle: 'Sign out?',
     signOutMessage:
-      'Saved company data is removed from this phone, and you need a connection to sign in again. Anything waiting to sync is kept until you do.',
+      'Saved company data is removed from this phone, and you need a connection to sign in again.',
+    unsentWarning_one: '{{count}} record is not synced yet. It stays here until you sign in again.',
+    unsentWarning_other: '{{count}} records are not synced yet. They stay here until you sign in again.',
   },
   profile: { title: 'Your profile', name: 'Your name', email: 'Sign-in e-mail' },
   details: {
@@ -199,33 +201,6 @@ export const team = {
       advanceCents: 'Advance',
       amountCents: 'Amount',
       paidCents: 'Paid',
-    },
-    statuses: {
-      quotes: {
-        draft: 'Draft',
-        sent: 'Sent',
-        accepted: 'Accepted',
-        rejected: 'Rejected',
-        expired: 'Expired',
-      },
-      loads: {
-        draft: 'Draft',
-        ready: 'Ready',
-        awaitingCheck: 'Awaiting check',
-        checked: 'Checked',
-        discrepancy: 'Discrepancy',
-        inTransit: 'In transit',
-        delivered: 'Delivered',
-        cancelled: 'Cancelled',
-      },
-      trips: {
-        planned: 'Planned',
-        started: 'Started',
-        delivered: 'Delivered',
-        closed: 'Closed',
-        cancelled: 'Cancelled',
-      },
-      financeEntries: { open: 'Open', partial: 'Partial', paid: 'Paid', cancelled: 'Cancelled' },
     },
   },
   errors: {

@@ -16,7 +16,10 @@ export const team: typeof english = {
     themes: { system: 'Do celular', light: 'Claro', dark: 'Escuro' },
     signOutTitle: 'Sair da conta?',
     signOutMessage:
-      'Os dados salvos da empresa são removidos deste celular, e é preciso conexão para entrar de novo. O que aguarda envio fica guardado até lá.',
+      'Os dados salvos da empresa são removidos deste celular, e é preciso conexão para entrar de novo.',
+    unsentWarning_one: '{{count}} registro ainda não foi enviado. Ele fica aqui até você entrar de novo.',
+    unsentWarning_other:
+      '{{count}} registros ainda não foram enviados. Eles ficam aqui até você entrar de novo.',
   },
   profile: { title: 'Seu perfil', name: 'Seu nome', email: 'E-mail de acesso' },
   details: {
@@ -204,33 +207,6 @@ export const team: typeof english = {
       advanceCents: 'Adiantamento',
       amountCents: 'Valor',
       paidCents: 'Pago',
-    },
-    statuses: {
-      quotes: {
-        draft: 'Rascunho',
-        sent: 'Enviada',
-        accepted: 'Aceita',
-        rejected: 'Recusada',
-        expired: 'Expirada',
-      },
-      loads: {
-        draft: 'Rascunho',
-        ready: 'Pronta',
-        awaitingCheck: 'A conferir',
-        checked: 'Conferida',
-        discrepancy: 'Divergência',
-        inTransit: 'Em trânsito',
-        delivered: 'Entregue',
-        cancelled: 'Cancelada',
-      },
-      trips: {
-        planned: 'Planejada',
-        started: 'Iniciada',
-        delivered: 'Entregue',
-        closed: 'Encerrada',
-        cancelled: 'Cancelada',
-      },
-      financeEntries: { open: 'Em aberto', partial: 'Parcial', paid: 'Pago', cancelled: 'Cancelado' },
     },
   },
   errors: {
