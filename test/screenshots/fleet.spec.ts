@@ -16,7 +16,7 @@ captureScreens('fleet', 'fleet', async ({ app, demo, texts, capture }) => {
   await capture('vehicle-history');
 
   await app.press(fleet.service.refuel);
-  await app.fill(fleet.fields.odometer, '1000');
+  await app.fill(fleet.fields.odometer, String(demo.examples.vehicle.odometerKm + 780));
   await app.fill(fleet.fields.litres, '310');
   await app.fill(fleet.fields.cost, '1949,90');
   await capture('service-form');

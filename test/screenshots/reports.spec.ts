@@ -4,8 +4,12 @@ captureScreens('reports', 'manager', async ({ app, texts: { reports, common }, c
   const scrollToTitle = (title: string) =>
     app.findText(title).evaluate((element) => element.scrollIntoView({ block: 'start' }));
 
-  await capture('reports', '/reports');
-  await app.page.getByTestId('bar-revenueCents-3').click();
+  await app.open('/reports');
+  await app.expectText(reports.titles.trips);
+  await app.findText(reports.historyIncomplete).waitFor({ state: 'hidden', timeout: 90_000 });
+  await capture('reports');
+  // The chart's own touch layer covers the bars.
+  await app.page.getByTestId('bar-revenueCents-3').click({ force: true });
   await capture('reports-month');
   await scrollToTitle(reports.titles.trips);
   await capture('reports-vehicles');

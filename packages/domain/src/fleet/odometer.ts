@@ -34,6 +34,15 @@ export function isSuspiciousReading(vehicle: Odometer, odometerKm: number): bool
   return odometerKm - vehicle.odometerKm > SUSPICIOUS_INCREASE_KM;
 }
 
+/** The latest reading from before `date` that is above `odometerKm`, which makes one of the two wrong. */
+export function findContradictingReading(
+  { odometerReadings }: Odometer,
+  odometerKm: number,
+  date: CalendarDate,
+): Odometer['odometerReadings'][number] | undefined {
+  return odometerReadings.filter((reading) => reading.date < date && reading.odometerKm > odometerKm).at(-1);
+}
+
 /** The mean over the last 90 days' readings, or `null` when they show no movement. */
 export function calculateKmPerDay({ odometerReadings }: Odometer, today: CalendarDate): number | null {
   const startDate = addCalendarDays(today, -MILEAGE_WINDOW_DAYS);

@@ -39,3 +39,11 @@ export function calculateWinRate(outcomes: { outcome: QuoteOutcome; quoteCount: 
 export function calculateCentsPerKm(costCents: number, distanceKm: number): number | null {
   return distanceKm > 0 ? Math.round(costCents / distanceKm) : null;
 }
+
+const TREND_DAY_COUNT = 7;
+
+/** The mean of the seven daily values that end at `index`, or of as many as there are. */
+export function calculateTrailingMean(dailyValues: number[], index: number): number {
+  const values = dailyValues.slice(Math.max(0, index + 1 - TREND_DAY_COUNT), index + 1);
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}

@@ -1,13 +1,17 @@
-import type { ServiceType } from '@eixo/domain';
+import { countDaysBetween, type ServiceType } from '@eixo/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBadge } from '@/entities/outbox';
 import { useFormatter } from '@/shared/i18n';
+import { useToday } from '@/shared/session';
 import { Badge, Column, Icon, type IconName, Inline, memoizeRow, Row, Text } from '@/shared/ui';
 
 import type { ServiceItem } from './useServiceItems';
+
+/** A date this recent is clear without its year, and fits one line on a narrow phone. */
+const YEARLESS_DAY_COUNT = 300;
 
 const SERVICE_ICONS: Record<ServiceType, IconName> = {
   oilChange: 'water-outline',
@@ -29,12 +33,13 @@ export function ServiceBadge({ item: { service, syncState } }: { item: ServiceIt
 
 export const ServiceRow = memoizeRow(function ServiceRow({ item }: { item: ServiceItem }) {
   const { t } = useTranslation();
-  const { formatDate, formatDistance, formatMoney } = useFormatter();
+  const { formatDate, formatDayAndMonth, formatDistance, formatMoney } = useFormatter();
   const { service } = item;
+  const isRecent = countDaysBetween(service.date, useToday()) < YEARLESS_DAY_COUNT;
   return (
     <Row
       title={t(`fleet.serviceTypes.${service.type}`)}
-      subtitle={`${formatDate(service.date)} · ${formatDistance(service.odometerKm)}`}
+      subtitle={`${isRecent ? formatDayAndMonth(service.date) : formatDate(service.date)} · ${formatDistance(service.odometerKm)}`}
       icon={SERVICE_ICONS[service.type]}
       tone={service.type === 'refuelling' || service.voidedAt ? 'neutral' : 'brand'}
       trailing={

@@ -1,4 +1,5 @@
-import { type ReportPeriod, sumNumbers } from '@eixo/domain';
+import { spacing } from '@eixo/design-tokens';
+import { calculateTrailingMean, type ReportPeriod, sumNumbers } from '@eixo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from 'react-native-chart-kit/v2';
@@ -6,13 +7,14 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { type DayTripCount, openFigure } from '@/entities/report';
 import { useFormatter } from '@/shared/i18n';
 import { usePalette } from '@/shared/theme';
-import { Divider } from '@/shared/ui';
+import { Divider, Text } from '@/shared/ui';
 
 import { ChartFrame } from './ChartFrame';
 import { FigureRow, PointStepper, ReportCard } from './ReportCard';
 
 const CHART_HEIGHT = 150;
-const MAX_DOTTED_DAY_COUNT = 31;
+/** Over a longer period the daily line is too dense to read, so a trend line is drawn over it. */
+const MAX_PLAIN_DAY_COUNT = 31;
 /** Below this, the library places ticks at fractions of a trip. */
 const MIN_AXIS_TRIP_COUNT = 4;
 
@@ -28,6 +30,7 @@ export function TripsCard({ days, period }: { days: DayTripCount[]; period: Repo
 
   const tripCounts = days.map((day) => day.tripCount);
   const totalCount = sumNumbers(tripCounts);
+  const showsTrend = days.length > MAX_PLAIN_DAY_COUNT;
   const maxCount = Math.max(0, ...tripCounts);
   const { startDate, endDate } = selectedDay
     ? { startDate: selectedDay.date, endDate: selectedDay.date }
@@ -47,10 +50,18 @@ export function TripsCard({ days, period }: { days: DayTripCount[]; period: Repo
             {...frame}
             height={CHART_HEIGHT}
             accessibilityLabel={t('reports.trips.description', { totalCount, maxCount })}
-            data={days.map((day) => ({ ...day }))}
+            data={days.map((day, index) => ({ ...day, trend: calculateTrailingMean(tripCounts, index) }))}
             xKey="date"
-            series={[{ yKey: 'tripCount', color, strokeWidth: days.length > MAX_DOTTED_DAY_COUNT ? 1.5 : 2 }]}
-            showDots={days.length <= MAX_DOTTED_DAY_COUNT}
+            series={
+              showsTrend
+                ? [
+                    { yKey: 'tripCount', color, strokeWidth: 1, strokeOpacity: 0.25 },
+                    { yKey: 'trend', color, strokeWidth: 2 },
+                  ]
+                : [{ yKey: 'tripCount', color, strokeWidth: 2 }]
+            }
+            legend={false}
+            showDots={!showsTrend}
             showHorizontalGridLines
             yDomain={{ min: 0, max: Math.max(MIN_AXIS_TRIP_COUNT, maxCount), nice: true }}
             labelStrategy="skip"
@@ -67,6 +78,11 @@ export function TripsCard({ days, period }: { days: DayTripCount[]; period: Repo
           />
         )}
       </ChartFrame>
+      {showsTrend && (
+        <Text variant="caption" color="muted" style={{ marginBottom: spacing.md }}>
+          {t('reports.trips.trend')}
+        </Text>
+      )}
       <Divider />
       {days.length > 1 && (
         <PointStepper

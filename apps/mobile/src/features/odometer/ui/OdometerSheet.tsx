@@ -31,7 +31,8 @@ export function OdometerSheet({ vehicle, onDismiss }: { vehicle: Vehicle; onDism
   const form = useZodForm(odometerInputSchema, { odometerKm: null });
   const submit = useSubmit(form, async ({ odometerKm }) => {
     const isCorrection = workspace.role === 'manager' && odometerKm < vehicle.odometerKm;
-    if (!(await (isCorrection ? confirmCorrection(odometerKm) : confirmReading(odometerKm)))) return;
+    if (isCorrection && !(await confirmCorrection(odometerKm))) return;
+    if (odometerKm > vehicle.odometerKm && !(await confirmReading(odometerKm, date))) return;
     await workspace.write((transaction) =>
       updateOdometer(transaction, { vehicleId: vehicle.id, odometerKm, date, isCorrection }),
     );

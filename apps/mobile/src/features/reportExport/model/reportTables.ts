@@ -10,9 +10,8 @@ import {
   listQuoteOutcomeTotals,
   listVehicleCosts,
 } from '@/entities/report/queries';
+import type { CsvCell } from '@/shared/csv';
 import type { CacheDatabase } from '@/shared/database';
-
-import type { CsvCell } from './csv';
 
 export const REPORT_NAMES = ['result', 'trips', 'vehicles', 'aging', 'customers', 'quotes'] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];

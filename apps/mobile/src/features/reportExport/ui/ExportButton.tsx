@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LedgerScope } from '@/entities/report';
+import { serializeCsv } from '@/shared/csv';
 import { useAction, useFeedback } from '@/shared/feedback';
 import { ChoiceSheet } from '@/shared/form';
 import { useFormatter, useLocale } from '@/shared/i18n';
@@ -10,7 +11,6 @@ import { useServices } from '@/shared/services';
 import { useToday, useWorkspace } from '@/shared/session';
 import { IconButton } from '@/shared/ui';
 
-import { serializeCsv } from '../model/csv';
 import { REPORT_NAMES, REPORT_TABLE_BUILDERS, type ReportName } from '../model/reportTables';
 
 export function ExportButton({ scope }: { scope: LedgerScope }): ReactNode {

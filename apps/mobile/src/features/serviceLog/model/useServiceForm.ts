@@ -53,7 +53,7 @@ export function useServiceForm(vehicle: Vehicle, initialType: ServiceType | null
   }, [form, outbox, draftKey]);
 
   const submit = useSubmit(form, async (input) => {
-    if (!(await confirmReading(input.odometerKm))) return;
+    if (!(await confirmReading(input.odometerKm, input.date))) return;
     const request = { ...input, id, vehicleId: vehicle.id };
     const metadata = {
       id,

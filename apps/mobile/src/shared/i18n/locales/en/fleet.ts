@@ -99,9 +99,10 @@ export const fleet = {
     dailyDistance: 'Per day',
     fuelEconomy: 'Fuel economy',
     kmPerLitre: '{{value}} km/L',
-    jumpTitle: 'Is {{distance}} right?',
+    checkTitle: 'Is {{distance}} right?',
     jumpMessage: 'That is {{difference}} above the current reading. Only a manager can lower an odometer.',
-    jumpConfirm: 'It is right',
+    dropMessage: 'The odometer already read {{distance}} on {{date}}.',
+    checkConfirm: 'It is right',
     fix: 'Fix it',
     correctionTitle: 'Lower the odometer?',
     correctionMessage:

@@ -43,6 +43,7 @@ export const reports = {
     monthDescription: '{{month}}: revenue {{revenue}}, costs {{costs}}.',
   },
   trips: {
+    trend: 'The bold line is the 7-day average.',
     average: '{{value}} on average',
     empty: 'No trip started in this period.',
     description: 'Trips per day: {{totalCount}} in total, at most {{maxCount}} in one day.',

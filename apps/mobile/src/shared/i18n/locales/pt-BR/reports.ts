@@ -45,6 +45,7 @@ export const reports: typeof english = {
     monthDescription: '{{month}}: receita {{revenue}}, custos {{costs}}.',
   },
   trips: {
+    trend: 'A linha forte é a média de 7 dias.',
     average: 'média de {{value}}',
     empty: 'Nenhuma viagem iniciada neste período.',
     description: 'Viagens por dia: {{totalCount}} no total, no máximo {{maxCount}} em um dia.',

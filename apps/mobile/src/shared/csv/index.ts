@@ -13,10 +13,16 @@ const CSV_FORMATS: Record<Locale, { delimiter: string; decimalSeparator: string 
 /** Papa Parse's default pattern also matches a negative number, which must stay numeric. */
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@\t\r]/;
 
-export function serializeCsv(rows: CsvCell[][], locale: Locale): string {
+/** Without a byte order mark or a final line break, for a file that is written in parts. */
+export function serializeCsvRows(rows: CsvCell[][], locale: Locale): string {
   const { delimiter, decimalSeparator } = CSV_FORMATS[locale];
   const textRows = rows.map((row) =>
     row.map((cell) => (typeof cell === 'number' ? String(cell).replace('.', decimalSeparator) : cell)),
   );
-  return Papa.BYTE_ORDER_MARK + Papa.unparse(textRows, { delimiter, escapeFormulae: FORMULA_PATTERN });
+  return Papa.unparse(textRows, { delimiter, escapeFormulae: FORMULA_PATTERN });
+}
+
+/** A whole file. Its byte order mark makes Excel read it as UTF-8. */
+export function serializeCsv(rows: CsvCell[][], locale: Locale): string {
+  return Papa.BYTE_ORDER_MARK + serializeCsvRows(rows, locale);
 }
