@@ -19,8 +19,8 @@ import type {
 // The official element names with only the values that the records hold. The XML is unsigned and not schema-valid.
 
 const FORMATS = {
-  transport: { tag: 'CTe', path: 'cte', model: '57', version: '4.00' },
-  manifest: { tag: 'MDFe', path: 'mdfe', model: '58', version: '3.00' },
+  transport: { tag: 'CTe', contentTag: 'infCte', path: 'cte', model: '57', version: '4.00' },
+  manifest: { tag: 'MDFe', contentTag: 'infMDFe', path: 'mdfe', model: '58', version: '3.00' },
 };
 
 const builder = new XMLBuilder({ ignoreAttributes: false });
@@ -169,14 +169,14 @@ export function prepareFakeDocument(
   identity: DocumentIdentity,
   accessKey = buildAccessKey(subject, identity),
 ): PreparedDocument {
-  const { tag, path, model, version } = FORMATS[subject.kind];
+  const { tag, contentTag, path, model, version } = FORMATS[subject.kind];
   const { company } = subject;
   const tpAmb = identity.environment === 'production' ? 1 : 2;
   const ide = { mod: model, serie: identity.series, dhEmi: formatBrasiliaTime(identity.issuedAt), tpAmb };
   const xml = builder.build({
     [tag]: {
       '@_xmlns': `http://www.portalfiscal.inf.br/${path}`,
-      [`inf${tag}`]: {
+      [contentTag]: {
         '@_versao': version,
         '@_Id': tag + accessKey,
         ...(subject.kind === 'transport'

@@ -12,6 +12,11 @@ import { XmlElement } from './XmlElement';
 
 type Body<Printout> = Omit<Printout, Exclude<keyof PrintoutHeader, 'number' | 'rntrc' | 'notes'>>;
 
+const ELEMENT_NAMES = {
+  transport: { tag: 'CTe', contentTag: 'infCte' },
+  manifest: { tag: 'MDFe', contentTag: 'infMDFe' },
+};
+
 /** The element that `toma3/toma` refers to, by its value. Any other payer is stated in `toma4`. */
 const PAYER_PATHS: Record<string, string> = { 0: 'rem', 1: 'exped', 2: 'receb', 3: 'dest' };
 
@@ -20,10 +25,10 @@ export function readPrintout(
   { kind, status }: Pick<TaxDocument, 'kind' | 'status'>,
   xml: string,
 ): TaxDocumentPrintout {
-  const tag = kind === 'transport' ? 'CTe' : 'MDFe';
+  const { tag, contentTag } = ELEMENT_NAMES[kind];
   const root = XmlElement.parse(xml).get(`${tag.toLowerCase()}Proc`);
-  const content = root.get(`${tag}/inf${tag}`);
-  if (!content.isPresent) throw new Error(`The authorized XML has no inf${tag} element.`);
+  const content = root.get(`${tag}/${contentTag}`);
+  if (!content.isPresent) throw new Error(`The authorized XML has no ${contentTag} element.`);
 
   return {
     accessKey: content.getText('@_Id').slice(tag.length),
