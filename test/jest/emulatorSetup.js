@@ -10,6 +10,9 @@ require('firebase/firestore').setLogLevel('error');
 
 afterEach(runCleanups);
 
+// The Auth emulator closes an idle socket while a worker is busy compiling, and its reuse fails with EPIPE.
+require('node:http').globalAgent.keepAlive = false;
+
 const { findMissingIndex, recordedQueries } = require('../support/indexCheck');
 
 afterEach(() => {
