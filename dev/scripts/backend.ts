@@ -8,6 +8,9 @@ import which from 'which';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment';
 import { assertPortsFree, OUTPUT_DIRECTORY, respondsToHttp, ROOT_DIRECTORY, startService } from './processes';
 
+/** The emulator starts a process per concurrent invocation, so a batch write would start its default of 50. */
+const MAX_PARALLEL_INVOCATIONS = '5';
+
 const PREREQUISITES = {
   java: 'Java 17 is not on PATH. The Firestore emulator needs it.',
   firebase: 'The Firebase CLI is not on PATH. Install it with: npm install --global firebase-tools@14',
@@ -71,7 +74,14 @@ function startEmulators(host: string): Promise<void> {
     ],
     async () =>
       readFileSync(path.join(OUTPUT_DIRECTORY, 'emulators.log'), 'utf8').includes('All emulators ready'),
-    { env: { ...process.env, TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: '120' } },
+    {
+      env: {
+        ...process.env,
+        TMPDIR: temporaryDirectory,
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        FUNCTIONS_EMULATOR_PARALLEL: MAX_PARALLEL_INVOCATIONS,
+      },
+    },
   );
 }
 

@@ -3,7 +3,9 @@ import path from 'node:path';
 
 import { createTemporaryDirectory, MOBILE_DIRECTORY, ROOT_DIRECTORY, runCommand } from './support';
 
-const projectDirectory = createTemporaryDirectory();
+// Laid out like the checkout: Expo would autolink every package in a node_modules beside the app.
+const workspaceDirectory = createTemporaryDirectory();
+const projectDirectory = path.join(workspaceDirectory, 'apps/mobile');
 
 const readProjectFile = (file: string) => readFileSync(path.join(projectDirectory, file), 'utf8');
 const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
@@ -12,7 +14,7 @@ beforeAll(() => {
   for (const entry of ['app.config.ts', 'assets', 'package.json']) {
     cpSync(path.join(MOBILE_DIRECTORY, entry), path.join(projectDirectory, entry), { recursive: true });
   }
-  symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'));
+  symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(workspaceDirectory, 'node_modules'));
   runCommand(projectDirectory, ['expo', 'prebuild', '--no-install'], { CI: '1' });
 });
 
