@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const BUNDLE_ID = 'app.eixo.carrier';
 const BRAND_BACKGROUND = '#111827';
@@ -87,4 +88,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Prebuild applies the plugin of expo-dev-client, which another workspace installs, and that plugin adds these.
+export default withInfoPlist(config, (plistConfig) => {
+  delete plistConfig.modResults.NSLocalNetworkUsageDescription;
+  delete plistConfig.modResults.NSBonjourServices;
+  return plistConfig;
+});
