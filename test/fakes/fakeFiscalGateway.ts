@@ -89,6 +89,11 @@ export function createFakeFiscalGateway(firestore: Firestore): FiscalGateway {
   }
 
   return {
+    async checkService(companyId) {
+      const selectedReply = await getGatewayReply(firestore, companyId, 'fiscal');
+      const isAnswering = selectedReply === 'authorize' || selectedReply === 'reject';
+      return isAnswering ? { status: 'available' } : { status: 'unavailable', reason: 'service down' };
+    },
     getNumbering: async () => ({ environment: 'production', series: 1, firstNumber: 1 }),
     findMissingFields: async () => [],
     prepareDocument: async (subject, identity) => prepareFakeDocument(subject, identity),

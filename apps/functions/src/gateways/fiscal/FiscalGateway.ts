@@ -100,10 +100,13 @@ export interface AuthorizedReply {
 
 export type SendReply = AuthorizedReply | RejectedReply | UnavailableReply;
 export type QueryReply = AuthorizedReply | { status: 'cancelled' | 'closed' | 'notFound' } | UnavailableReply;
+export type ServiceReply = { status: 'available' } | UnavailableReply;
 export type EventReply = { status: 'registered' } | RejectedReply | UnavailableReply;
 
 /** The tax authority. It resolves duplicate-request statuses itself, so a repeated request gets the first one's reply. */
 export interface FiscalGateway {
+  /** Asks the authority's status service whether it is in operation. */
+  checkService(companyId: string): Promise<ServiceReply>;
   /** Throws a `DomainError` when the company has no fiscal set-up. */
   getNumbering(companyId: string, kind: TaxDocument['kind']): Promise<Numbering>;
   /** Throws a `DomainError` that names a case outside the gateway's scope. */
