@@ -31,7 +31,7 @@ const STYLES = new Html(`
   .heading { min-height: 0; font-size: 6.5pt; font-weight: 700; text-align: center; text-transform: uppercase; }
   .notes { min-height: 16mm; }
   .stub { margin-bottom: 2.5mm; padding-bottom: 2.5mm; border-bottom: 1px dashed #000; }
-  .mark { margin: 1mm 0; font-size: 10pt; font-weight: 700; text-align: center; }
+  .mark { margin-top: 0.5mm; text-align: center; }
   .watermark { position: absolute; top: 140mm; left: 0; right: 0; font-size: 44pt; font-weight: 700; text-align: center; opacity: 0.15; transform: rotate(-25deg); }
   .barcode { display: block; width: 100%; max-width: 90mm; height: 15mm; margin: 1mm 0; }
   .qr-code { width: 30mm; height: 30mm; }
@@ -127,8 +127,13 @@ export function renderAccessKey({ accessKey }: PrintoutHeader): Html[] {
   ];
 }
 
-export function renderProtocol({ protocol, authorizedAt }: PrintoutHeader): Html {
-  return renderField('Protocolo de autorização de uso', `${protocol} - ${formatXmlDateTime(authorizedAt)}`);
+/** The manual puts the mark of a test document in this box. Every sheet has it. */
+export function renderProtocol({ protocol, authorizedAt, isTest, isCancelled }: PrintoutHeader): Html {
+  return renderField('Protocolo de autorização de uso', [
+    `${protocol} - ${formatXmlDateTime(authorizedAt)}`,
+    isTest ? html`<div class="mark">EMITIDO EM AMBIENTE DE HOMOLOGAÇÃO – SEM VALOR FISCAL</div>` : null,
+    isCancelled ? html`<div class="mark">DOCUMENTO CANCELADO</div>` : null,
+  ]);
 }
 
 export function renderNotes({ notes }: PrintoutHeader): Html[] {
@@ -143,19 +148,15 @@ export function paginateItems<Item>(items: Item[], firstPageSize: number, pageSi
   return pages;
 }
 
-/** Every page carries the marks of a test or cancelled document. */
 export function renderPages(
   title: string,
   { isTest, isCancelled }: PrintoutHeader,
   pages: HtmlValue[],
 ): Html {
-  const marks = [
-    isTest ? html`<div class="mark">EMITIDO EM AMBIENTE DE HOMOLOGAÇÃO – SEM VALOR FISCAL</div>` : null,
-    isCancelled ? html`<div class="mark">DOCUMENTO CANCELADO</div>` : null,
+  const watermark =
     isCancelled || isTest
       ? html`<div class="watermark">${isCancelled ? 'CANCELADO' : 'SEM VALOR FISCAL'}</div>`
-      : null,
-  ];
+      : null;
   return html`<!doctype html>
     <html lang="pt-BR">
       <head>
@@ -166,7 +167,7 @@ export function renderPages(
         </style>
       </head>
       <body>
-        ${pages.map((page) => html`<div class="page">${page}${marks}</div>`)}
+        ${pages.map((page) => html`<div class="page">${page}${watermark}</div>`)}
       </body>
     </html>`;
 }

@@ -12,7 +12,7 @@ export const fiscal = {
     print: 'Share DACTE',
     subject: 'Load {{reference}}',
     openSubject: 'Open the load',
-    authorizedHeadline: 'Ready to travel with the cargo',
+    authorizedHeadline: 'Valid and ready to share',
   },
   manifest: {
     name: 'MDF-e',

@@ -14,7 +14,7 @@ export const fiscal: typeof english = {
     print: 'Enviar DACTE',
     subject: 'Carga {{reference}}',
     openSubject: 'Abrir a carga',
-    authorizedHeadline: 'Pronto para seguir com a carga',
+    authorizedHeadline: 'Válido e pronto para envio',
   },
   manifest: {
     name: 'MDF-e',
