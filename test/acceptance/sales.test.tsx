@@ -88,7 +88,7 @@ test('the list shows a lapsed quote as expired and has the server store that', a
 });
 
 test('a keystroke in the quote form renders only its field and the totals', async () => {
-  const renderText = jest.spyOn(require('@/shared/ui/Text'), 'Text');
+  const renderText = jest.spyOn(jest.requireActual('@/shared/ui/Text'), 'Text');
   const countRenders = (text: string) =>
     renderText.mock.calls.filter(([props]) => props.children === text).length;
   await renderApp((await TestCompany.create()).manager, '/quotes/new');

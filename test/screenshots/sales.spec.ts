@@ -24,6 +24,9 @@ captureScreens('loads', 'manager', async ({ app, demo, texts, capture }) => {
   await app.open(`/loads/${loads.inTransit.id}`);
   await app.findText(texts.loads.detail.related).scrollIntoViewIfNeeded();
   await capture('load-billing');
+  await app.press(texts.common.actions.more);
+  await capture('load-menu');
+  await app.press(texts.common.actions.close);
   await capture('load-form-locked', `/loads/${loads.inTransit.id}/edit`);
   await capture('load-form', `/loads/${loads.ready.id}/edit`);
 
@@ -37,6 +40,11 @@ captureScreens('loads', 'manager', async ({ app, demo, texts, capture }) => {
   await capture('load-form-parties');
   await app.press(new RegExp(texts.loads.keys.seeAll.replace('{{keyCount}}', '\\d+')));
   await capture('load-keys');
+});
+
+captureScreens('loads for a dispatcher', 'dispatcher', async ({ demo, capture }) => {
+  await capture('load-list-dispatcher', '/loads');
+  await capture('load-ready-dispatcher', `/loads/${demo.examples.loads.ready.id}`);
 });
 
 captureScreens('quotes and loads empty', 'emptyCompany', async ({ app, texts, capture }) => {

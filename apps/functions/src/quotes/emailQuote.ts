@@ -7,7 +7,7 @@ import {
 } from '@eixo/domain';
 
 import { defineMemberCallable } from '../core/callable';
-import { sendCompanyMail } from '../core/sendCompanyMail';
+import { sendCompanyMailOnce } from '../core/sendCompanyMailOnce';
 
 /** E-mails an open quote, and marks it sent once the mail server has accepted the message. */
 export const emailQuote = defineMemberCallable(
@@ -19,11 +19,10 @@ export const emailQuote = defineMemberCallable(
       return { quote, company: await transaction.get('companies', quote.companyId) };
     });
 
-    const receiptReference = context.firestore.collection('mailReceipts').doc(`${company.id}_${messageId}`);
-    if (!(await receiptReference.get()).exists) {
-      await sendCompanyMail(context, company, { to, ...renderQuoteDocument(quote, company, locale) });
-      await receiptReference.set({ sentAt: context.clock.now().toISOString() });
-    }
+    await sendCompanyMailOnce(context, company, messageId, {
+      to,
+      ...renderQuoteDocument(quote, company, locale),
+    });
 
     await context.runTransaction(async (transaction) => {
       // A colleague may have answered or deleted the quote while the message was being sent.

@@ -21,13 +21,13 @@ export function InvoiceKeyRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { key, defect, otherLoadNumber } = review;
-  const isMalformed = isMalformedKey(review);
-  const problemTone = isMalformed ? 'danger' : 'warning';
+  const problemTone = isMalformedKey(review) ? 'danger' : 'warning';
   const tone = hasKeyProblem(review) ? problemTone : undefined;
   const shortKey = abbreviateAccessKey(key);
   const titleParts = [
-    !isMalformed && t('loads.keys.invoice', { number: getAccessKeyNumber(key) }),
-    defect && t(`loads.keys.${defect}`, { length: key.length }),
+    defect
+      ? t(`loads.keys.${defect}`, { length: key.length })
+      : t('loads.keys.invoice', { number: getAccessKeyNumber(key) }),
     otherLoadNumber && t('loads.keys.onOtherLoad', { reference: formatReference('loads', otherLoadNumber) }),
   ];
 

@@ -32,13 +32,20 @@ export const QuoteCard = memoizeRow(function QuoteCard({ quote }: { quote: Quote
   );
 });
 
-export function QuoteRow({ quote }: { quote: Quote }): ReactNode {
+export function QuoteRow({
+  quote,
+  showsCustomer = true,
+}: {
+  quote: Quote;
+  showsCustomer?: boolean;
+}): ReactNode {
   const { formatMoney } = useFormatter();
+  const route = `${quote.origin} → ${quote.destination}`;
   return (
     <Row
       icon="document-text-outline"
       title={`${formatReference('quotes', quote.number)} · ${formatMoney(quote.totalCents)}`}
-      subtitle={`${quote.customerName} · ${quote.origin} → ${quote.destination}`}
+      subtitle={showsCustomer ? `${quote.customerName}\n${route}` : route}
       trailing={<QuoteStatusBadge quote={quote} showsExpiry={false} />}
       onPress={() => router.push(`/quotes/${quote.id}`)}
     />

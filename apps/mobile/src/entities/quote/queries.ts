@@ -1,14 +1,8 @@
-import {
-  type CalendarDate,
-  getRouteKey,
-  OPEN_QUOTE_STATUSES,
-  type Quote,
-  QUOTE_STATUSES,
-} from '@eixo/domain';
+import { type CalendarDate, getRouteKey, OPEN_QUOTE_STATUSES, type Quote } from '@eixo/domain';
 
 import { defineQuery, matchSearch, type PageParams, type Sql, sql } from '@/shared/database';
 
-export const QUOTE_FILTERS = ['all', 'open', ...QUOTE_STATUSES] as const;
+export const QUOTE_FILTERS = ['all', 'open', 'draft', 'sent', 'accepted', 'expired', 'rejected'] as const;
 export type QuoteFilter = (typeof QUOTE_FILTERS)[number];
 
 /** Open quotes that show as expired but are not stored as such yet. */

@@ -90,7 +90,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
               <Section title={t('customers.detail.recentQuotes')}>
                 <RowGroup>
                   {quotes.map((quote) => (
-                    <QuoteRow key={quote.id} quote={quote} />
+                    <QuoteRow key={quote.id} quote={quote} showsCustomer={false} />
                   ))}
                 </RowGroup>
               </Section>

@@ -182,7 +182,7 @@ export function RelatedSection({ load }: { load: Load }): ReactNode {
         {customer && (
           <Row {...describeCustomer(customer)} onPress={() => router.push(`/customers/${customer.id}`)} />
         )}
-        {quote && <QuoteRow quote={quote} />}
+        {quote && <QuoteRow quote={quote} showsCustomer={false} />}
       </RowGroup>
     </Section>
   );

@@ -46,7 +46,7 @@ export const quotes = {
   rates: {
     company: 'Company rates',
     custom: 'Rates for this quote',
-    summary: '{{ratePerKm}}/km · {{ratePerTon}}/t · {{adValorem}}% · fees {{fees}}',
+    summary: '{{ratePerKm}}/km · {{ratePerTon}}/t · {{adValorem}}% · fees {{fees}}',
     edit: 'Edit rates',
     saveAsDefault: 'Save as company rates',
     saveAsDefaultHint: 'New quotes start with these rates.',
@@ -63,8 +63,8 @@ export const quotes = {
     reuse: 'Use km and tolls',
   },
   minimum: {
-    title: 'ANTT minimum {{amount}}',
-    below: 'Below the ANTT minimum of {{amount}}',
+    title: 'ANTT minimum {{amount}} + tolls',
+    below: 'Below the ANTT minimum of {{amount}} + tolls',
     basis: '{{cargoType}} · {{axleCount}} axles · table of {{date}}',
     sheetTitle: 'Minimum freight',
     explanation:
@@ -95,13 +95,12 @@ export const quotes = {
     headlines: {
       draft: 'Send it to the customer',
       sent: 'Waiting for the answer',
-      accepted: 'Accepted: its load is open',
+      accepted: 'The job continues on its load',
       rejected: 'The customer declined',
       expired: 'Renew it to keep this price',
     },
     validUntil: '{{customer}} · valid until {{date}}',
     expiredAfter: '{{customer}} · was valid until {{date}}',
-    load: 'Load',
     freight: 'Freight',
   },
   actions: {

@@ -48,7 +48,7 @@ export const quotes: typeof english = {
   rates: {
     company: 'Tabela da empresa',
     custom: 'Valores desta cotação',
-    summary: '{{ratePerKm}}/km · {{ratePerTon}}/t · {{adValorem}}% · taxas {{fees}}',
+    summary: '{{ratePerKm}}/km · {{ratePerTon}}/t · {{adValorem}}% · taxas {{fees}}',
     edit: 'Editar valores',
     saveAsDefault: 'Salvar como tabela da empresa',
     saveAsDefaultHint: 'Novas cotações começam com estes valores.',
@@ -65,8 +65,8 @@ export const quotes: typeof english = {
     reuse: 'Usar km e pedágio',
   },
   minimum: {
-    title: 'Piso ANTT {{amount}}',
-    below: 'Abaixo do piso ANTT de {{amount}}',
+    title: 'Piso ANTT {{amount}} + pedágio',
+    below: 'Abaixo do piso ANTT de {{amount}} + pedágio',
     basis: '{{cargoType}} · {{axleCount}} eixos · tabela de {{date}}',
     sheetTitle: 'Piso mínimo de frete',
     explanation:
@@ -97,13 +97,12 @@ export const quotes: typeof english = {
     headlines: {
       draft: 'Envie ao cliente',
       sent: 'Aguardando a resposta',
-      accepted: 'Aceita: a carga foi criada',
+      accepted: 'O frete segue na carga',
       rejected: 'O cliente recusou',
       expired: 'Renove para manter o preço',
     },
     validUntil: '{{customer}} · válida até {{date}}',
     expiredAfter: '{{customer}} · valia até {{date}}',
-    load: 'Carga',
     freight: 'Frete',
   },
   actions: {
