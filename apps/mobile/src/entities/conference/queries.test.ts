@@ -1,0 +1,78 @@
+import { buildInvoiceKey, buildRecord } from '../../../../../dev/seed/recordBuilders';
+import { createTestCache } from '../../../../../test/support/testCache';
+import {
+  findLoadOfInvoice,
+  listLoadsToCheck,
+  listOnRoadDiscrepancies,
+  listRecentConferences,
+} from './queries';
+
+const ON_ROAD = { status: 'inTransit', trip: { id: 'trip', number: 1, plate: 'RKT4B27', status: 'started' } };
+const PAGE = { search: '', limit: 30 };
+
+const buildLoad = (id: string, fields: object) => buildRecord('loads', 'company', { id, ...fields });
+const buildConference = (id: string, fields: object) =>
+  buildRecord('conferences', 'company', { id, ...fields });
+const getIds = (records: { id: string }[]) => records.map(({ id }) => id);
+
+test('the loading queue lists waiting loads oldest first, without those checked on this phone', async () => {
+  const cache = await createTestCache({
+    loads: [
+      buildLoad('newer', { number: 3, status: 'awaitingCheck' }),
+      buildLoad('queued', { number: 2, status: 'awaitingCheck' }),
+      buildLoad('older', { number: 1, status: 'awaitingCheck' }),
+      buildLoad('ready', { number: 4 }),
+    ],
+  });
+  const loads = await listLoadsToCheck.run(cache, { ...PAGE, stage: 'loading', excludedIds: ['queued'] });
+  expect(getIds(loads)).toEqual(['older', 'newer']);
+});
+
+test('the delivery queue lists loads on the road until they have a delivery check', async () => {
+  const cache = await createTestCache({
+    loads: [buildLoad('waiting', ON_ROAD), buildLoad('received', ON_ROAD)],
+    conferences: [
+      buildConference('loading', { loadId: 'waiting' }),
+      buildConference('delivery', { loadId: 'received', stage: 'delivery' }),
+    ],
+  });
+  const loads = await listLoadsToCheck.run(cache, { ...PAGE, stage: 'delivery', excludedIds: [] });
+  expect(getIds(loads)).toEqual(['waiting']);
+});
+
+test('recent checks are searched by customer, newest first', async () => {
+  const cache = await createTestCache({
+    conferences: [
+      buildConference('older', { checkedAt: '2027-01-01T12:00:00.000Z' }),
+      buildConference('newer', { checkedAt: '2027-01-02T12:00:00.000Z' }),
+      buildConference('other', { customerName: 'Grãos do Vale' }),
+    ],
+  });
+  expect(getIds(await listRecentConferences.run(cache, { ...PAGE, search: 'moveis' }))).toEqual([
+    'newer',
+    'older',
+  ]);
+});
+
+test('an invoice on two loads finds the one that can be checked', async () => {
+  const cache = await createTestCache({
+    loads: [buildLoad('open', { number: 1 }), buildLoad('cancelled', { number: 2, status: 'cancelled' })],
+  });
+  expect(await findLoadOfInvoice.run(cache, buildInvoiceKey(123))).toMatchObject({ id: 'open' });
+});
+
+test('discrepancies on the road leave out one that a manager accepted', async () => {
+  const buildCheck = (conferenceId: string, acceptance: object | null) => ({
+    ...ON_ROAD,
+    check: { conferenceId, result: 'discrepancy', acceptance },
+  });
+  const cache = await createTestCache({
+    loads: [buildLoad('first', buildCheck('late', null)), buildLoad('second', buildCheck('accepted', {}))],
+    conferences: [
+      buildConference('late', { loadId: 'first', result: 'discrepancy' }),
+      buildConference('accepted', { loadId: 'second', result: 'discrepancy' }),
+      buildConference('delivery', { loadId: 'second', result: 'discrepancy', stage: 'delivery' }),
+    ],
+  });
+  expect(getIds(await listOnRoadDiscrepancies.run(cache)).sort()).toEqual(['delivery', 'late']);
+});
