@@ -1,7 +1,7 @@
 import { addCalendarMonths, createFormatter, DEFAULT_TIME_ZONE } from '@eixo/domain';
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { conferences } from '@/shared/i18n/locales/en';
+import { conferences, reports } from '@/shared/i18n/locales/en';
 
 import { writeRecords } from '../../dev/seed/writeRecords';
 import { fillField, openRoute, pressButton, renderApp } from '../support/renderApp';
@@ -93,6 +93,7 @@ test('a report is shared as CSV', async () => {
   const { company } = await createCompanyWithEntries();
   const { documents } = await renderApp(company.manager, '/reports');
   await screen.findByRole('button', { name: 'Revenue: R$ 4,500.00' });
+  await waitUntil(() => !screen.queryByText(reports.historyIncomplete));
 
   await pressButton('Export as CSV');
   await pressButton('Revenue by customer');

@@ -2,8 +2,8 @@ import type { CalendarDate, FinanceEntry, Quote, ReportFigure, Trip } from '@eix
 
 import { defineQuery, type PageParams, Sql, sql } from '@/shared/database';
 
-import { LEDGER_VEHICLE_ID, type LedgerScope, selectLedger } from './ledger';
-import { matchAgingBucket, matchQuoteOutcome, matchStartedTrips } from './queries';
+import { type LedgerScope, selectLedger } from './ledger';
+import { matchAgingBucket, matchStartedTrips, selectQuoteOutcomes } from './queries';
 
 interface FigureSource {
   collection: 'financeEntries' | 'trips' | 'quotes';
@@ -16,7 +16,7 @@ function selectLedgerRows(kind: FinanceEntry['kind'], scope: LedgerScope, condit
     collection: 'financeEntries',
     rows: sql`
       SELECT id, entry_id AS record_id, date, amount_cents AS amount
-      FROM (${selectLedger(kind, scope)}) AS ledger WHERE ${condition}`,
+      FROM (${selectLedger(kind, scope)}) WHERE ${condition}`,
   };
 }
 
@@ -38,7 +38,7 @@ function getFigureSource(target: ReportFigure, today: CalendarDate): FigureSourc
     case 'customerRevenue':
       return selectLedgerRows('receivable', target, sql`+customer_id = ${target.customerId}`);
     case 'vehicleCosts':
-      return selectLedgerRows('payable', target, sql`${LEDGER_VEHICLE_ID} = ${target.vehicleId}`);
+      return selectLedgerRows('payable', target, sql`+vehicle_id = ${target.vehicleId}`);
     case 'vehicleDistance':
       return selectTripRows(
         sql`delivered_date`,
@@ -50,8 +50,8 @@ function getFigureSource(target: ReportFigure, today: CalendarDate): FigureSourc
       return {
         collection: 'quotes',
         rows: sql`
-          SELECT id, id AS record_id, quote_date AS date, total_cents AS amount FROM quotes
-          WHERE ${matchQuoteOutcome(target.outcome, { ...target, today })}`,
+          SELECT id, id AS record_id, quote_date AS date, total_cents AS amount
+          FROM (${selectQuoteOutcomes({ ...target, today })}) WHERE outcome = ${target.outcome}`,
       };
     case 'aging':
       return {
@@ -79,11 +79,14 @@ export const getFigureTotal = defineQuery(
   ['financeEntries', 'payments', 'trips', 'quotes'],
   async (cache, { target, today }: FigureParams): Promise<FigureTotal> => {
     const { collection, rows } = getFigureSource(target, today);
-    const [rowCount, total] = await Promise.all([
-      cache.selectNumber(sql`SELECT COUNT(*) FROM (${rows})`),
-      cache.selectNumber(sql`SELECT SUM(amount) FROM (${rows})`),
-    ]);
-    return { rowCount, total, unit: collection === 'trips' ? 'km' : 'cents' };
+    const [sums] = await cache.selectRows<Omit<FigureTotal, 'unit'>>(
+      sql`SELECT COUNT(*) AS rowCount, TOTAL(amount) AS total FROM (${rows})`,
+    );
+    return {
+      rowCount: sums?.rowCount ?? 0,
+      total: sums?.total ?? 0,
+      unit: collection === 'trips' ? 'km' : 'cents',
+    };
   },
 );
 

@@ -16,7 +16,7 @@ import {
 
 import { type CacheDatabase, defineQuery, type Sql, sql } from '@/shared/database';
 
-import { LEDGER_VEHICLE_ID, type LedgerScope, selectLedger } from './ledger';
+import { type LedgerScope, selectLedger } from './ledger';
 
 const COMPANY_COST_DAY_COUNT = 90;
 
@@ -120,8 +120,8 @@ export const listVehicleCosts = defineQuery(
       selectTotals(
         cache,
         sql`
-        SELECT ${LEDGER_VEHICLE_ID} AS name, SUM(amount_cents) AS total
-        FROM (${selectLedger('payable', scope)}) AS ledger GROUP BY name`,
+        SELECT +vehicle_id AS name, SUM(amount_cents) AS total
+        FROM (${selectLedger('payable', scope)}) GROUP BY name`,
       ),
       selectTotals(
         cache,
@@ -191,21 +191,25 @@ export interface QuoteOutcomeTotal {
 export type QuoteScope = ReportPeriod & { today: CalendarDate };
 
 /** A draft or sent quote past its validity counts as expired before `expireQuotes` persists that. */
-export function matchQuoteOutcome(outcome: QuoteOutcome, { startDate, endDate, today }: QuoteScope): Sql {
-  return sql`quote_date BETWEEN ${startDate} AND ${endDate} AND ${outcome} = CASE
-    WHEN status NOT IN ('draft', 'sent') THEN status WHEN valid_until < ${today} THEN 'expired' ELSE 'open' END`;
+export function selectQuoteOutcomes({ startDate, endDate, today }: QuoteScope): Sql {
+  return sql`
+    SELECT id, quote_date, total_cents, CASE
+      WHEN status NOT IN ('draft', 'sent') THEN status WHEN valid_until < ${today} THEN 'expired' ELSE 'open'
+    END AS outcome
+    FROM quotes WHERE quote_date BETWEEN ${startDate} AND ${endDate}`;
 }
 
 export const listQuoteOutcomeTotals = defineQuery(
   'listQuoteOutcomeTotals',
   ['quotes'],
   async (cache, scope: QuoteScope): Promise<QuoteOutcomeTotal[]> => {
-    const totals = QUOTE_OUTCOMES.map((outcome) =>
-      cache.selectRows<QuoteOutcomeTotal>(sql`
-        SELECT ${outcome} AS outcome, COUNT(*) AS quoteCount, IFNULL(SUM(total_cents), 0) AS totalCents
-        FROM quotes WHERE ${matchQuoteOutcome(outcome, scope)}`),
+    const totals = await cache.selectRows<QuoteOutcomeTotal>(sql`
+      SELECT outcome, COUNT(*) AS quoteCount, SUM(total_cents) AS totalCents
+      FROM (${selectQuoteOutcomes(scope)}) GROUP BY outcome`);
+    return QUOTE_OUTCOMES.map(
+      (outcome) =>
+        totals.find((total) => total.outcome === outcome) ?? { outcome, quoteCount: 0, totalCents: 0 },
     );
-    return (await Promise.all(totals)).flat();
   },
 );
 
