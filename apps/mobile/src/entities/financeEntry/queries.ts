@@ -150,14 +150,18 @@ export const getTripResult = defineQuery(
   async (cache, tripId: string) => {
     const trip = await cache.findRecord('trips', tripId);
     if (!trip) return null;
-    const [charges, payables] = await Promise.all([
-      cache.listRecords('loadCharges', sql`WHERE id IN ${trip.loadIds}`),
+    const listPayables = (condition: Sql): Promise<FinanceEntry[]> =>
       cache.listRecords(
         'financeEntries',
-        sql`WHERE (trip_id = ${tripId} OR (load_id IN ${trip.loadIds} AND +trip_id IS NULL))
-          AND +kind = 'payable' AND status != 'cancelled' ORDER BY +due_date`,
-      ),
+        sql`WHERE ${condition} AND +kind = 'payable' AND status != 'cancelled' ORDER BY +due_date`,
+      );
+    const [charges, tripPayables, loadPayables] = await Promise.all([
+      cache.listRecords('loadCharges', sql`WHERE id IN ${trip.loadIds}`),
+      listPayables(sql`trip_id = ${tripId}`),
+      // SQLite can scan the whole table for an empty IN list.
+      trip.loadIds.length > 0 ? listPayables(sql`load_id IN ${trip.loadIds} AND +trip_id IS NULL`) : [],
     ]);
+    const payables = [...tripPayables, ...loadPayables];
     return { ...calculateTripResult(trip, charges, payables), payables };
   },
 );

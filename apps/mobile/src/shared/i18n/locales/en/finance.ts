@@ -27,7 +27,7 @@ export const finance = {
     other: 'Other',
   },
   sources: {
-    manual: 'Entered by hand',
+    manual: 'Manual entry',
     load: 'Billing of a load',
     advance: 'Trip advance',
     settlement: 'Trip balance',
@@ -115,7 +115,7 @@ export const finance = {
   partyKinds: {
     customer: 'Customer',
     aggregate: 'Aggregate',
-    other: 'Supplier or other',
+    other: 'Other party',
   },
   oldestEntriesOnly: 'These are the {{limit}} oldest entries. The others appear as these are paid.',
   fields: {

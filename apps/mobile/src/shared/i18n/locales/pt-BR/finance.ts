@@ -117,7 +117,7 @@ export const finance: typeof english = {
   partyKinds: {
     customer: 'Cliente',
     aggregate: 'Agregado',
-    other: 'Fornecedor',
+    other: 'Outro',
   },
   oldestEntriesOnly:
     'Estas são as {{limit}} contas mais antigas. As outras aparecem conforme estas forem pagas.',
