@@ -15,6 +15,7 @@ const smtpSenderAddress = defineString('SMTP_SENDER_ADDRESS', { default: '' });
 const smtpPassword = defineSecret('SMTP_PASSWORD');
 const ciotBaseUrl = defineString('CIOT_BASE_URL', { default: '' });
 const ciotToken = defineSecret('CIOT_TOKEN');
+const sefazTrustedRoots = defineString('SEFAZ_TRUSTED_ROOTS', { default: '' });
 const certificateSecret = defineSecret('CERTIFICATE_SECRET');
 
 const app = initializeApp();
@@ -28,7 +29,12 @@ module.exports = createFunctions(
     auth: getAuth(app),
     clock,
     getCertificateSecret,
-    fiscalGateway: createSefazGateway({ firestore, clock, getCertificateSecret }),
+    fiscalGateway: createSefazGateway({
+      firestore,
+      clock,
+      getCertificateSecret,
+      getTrustedRoots: () => sefazTrustedRoots.value(),
+    }),
     ciotGateway: createProductionCiotGateway(() => ({
       baseUrl: ciotBaseUrl.value(),
       token: ciotToken.value(),

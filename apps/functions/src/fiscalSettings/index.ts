@@ -1,1 +1,3 @@
-export {};
+export { saveFiscalSettings } from './saveFiscalSettings';
+export { testFiscalConnection } from './testFiscalConnection';
+export { uploadFiscalCertificate } from './uploadFiscalCertificate';

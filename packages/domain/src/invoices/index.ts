@@ -1,1 +1,5 @@
-export {};
+export * from './invoice';
+export * from './invoiceLoads';
+export * from './parseInvoiceXml';
+export * from './readInvoiceFile';
+export * from './planInvoiceImport';

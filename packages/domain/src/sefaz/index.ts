@@ -2,3 +2,6 @@ export * from './fiscalText';
 export * from './missingFields';
 export * from './missingSettings';
 export * from './settings';
+export * from './stateBorders';
+export * from './taxes';
+export * from './updateFiscalSettings';

@@ -14,7 +14,9 @@ function getFieldPath({ collection, id, field }: MissingField): string {
   if (collection === 'companies') return '/company/details';
   if (collection === 'fiscalSettings')
     return `/company/fiscal/${FISCAL_SETTING_SECTIONS[field as FiscalSettingName]}`;
-  return DETAIL_SCREEN_FIELDS.includes(field) ? `/${collection}/${id}` : `/${collection}/${id}/edit`;
+  if (DETAIL_SCREEN_FIELDS.includes(field)) return `/${collection}/${id}`;
+  const isInFiscalSection = /^(sender|recipient|productCode)/.test(field);
+  return `/${collection}/${id}/edit${isInFiscalSection ? '?section=fiscal' : ''}`;
 }
 
 interface MissingFieldListProps {

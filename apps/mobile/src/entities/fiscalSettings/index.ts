@@ -1,1 +1,3 @@
 export * from './MissingFieldList';
+export * from './useCertificateStatus';
+export * from './useFiscalSettings';

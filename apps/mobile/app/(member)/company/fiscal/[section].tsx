@@ -1,0 +1,1 @@
+export { FiscalSectionPage as default } from '@/pages/fiscalSettings/FiscalSectionPage';

@@ -1,0 +1,1 @@
+export { FiscalSettingsPage as default } from '@/pages/fiscalSettings/FiscalSettingsPage';

@@ -1,0 +1,1 @@
+export { InvoiceImportPage as default } from '@/pages/invoices/InvoiceImportPage';

@@ -1,0 +1,83 @@
+import { fiscalEnvironmentSchema } from '@eixo/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddressFields } from '@/entities/address';
+import { FieldRow, NumberField, SelectField, TextField } from '@/shared/form';
+import { Notice, Section } from '@/shared/ui';
+
+import { type SettingsFieldsProps, useFieldProps } from './useFieldProps';
+
+export function RegistrationFields({ control }: SettingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const bindField = useFieldProps(control);
+  return (
+    <>
+      <TextField {...bindField('legalName')} kind="name" />
+      <FieldRow>
+        <TextField {...bindField('stateRegistration')} kind="digits" />
+        <TextField {...bindField('rntrc')} kind="digits" />
+      </FieldRow>
+      <Section title={t('sefaz.registration.address')}>
+        <AddressFields control={control} name="address" />
+      </Section>
+    </>
+  );
+}
+
+export function NumberingFields({ control }: SettingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const bindField = useFieldProps(control);
+  return (
+    <>
+      <SelectField
+        {...bindField('environment')}
+        choices={fiscalEnvironmentSchema.options.map((value) => ({
+          value,
+          label: t(`sefaz.environments.${value}`),
+          description: t(`sefaz.environmentHints.${value}`),
+        }))}
+      />
+      <FieldRow>
+        <NumberField {...bindField('transportSeries')} kind="integer" />
+        <NumberField {...bindField('transportFirstNumber')} kind="integer" />
+      </FieldRow>
+      <FieldRow>
+        <NumberField {...bindField('manifestSeries')} kind="integer" />
+        <NumberField {...bindField('manifestFirstNumber')} kind="integer" />
+      </FieldRow>
+      <Notice tone="neutral" message={t('sefaz.numbering.hint')} />
+    </>
+  );
+}
+
+export function InsuranceFields({ control }: SettingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const bindField = useFieldProps(control);
+  return (
+    <>
+      <TextField {...bindField('insurerName')} kind="name" />
+      <TextField {...bindField('insurerTaxId')} kind="code" />
+      <TextField {...bindField('policyNumber')} kind="code" />
+      <TextField
+        {...bindField('endorsementNumber')}
+        kind="code"
+        hint={t('sefaz.insurance.endorsementHint')}
+      />
+    </>
+  );
+}
+
+export function TechnicalContactFields({ control }: SettingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const bindField = useFieldProps(control);
+  return (
+    <>
+      <Notice tone="neutral" message={t('sefaz.contact.hint')} />
+      <TextField {...bindField('technicalContactTaxId')} kind="code" />
+      <TextField {...bindField('technicalContactName')} kind="name" />
+      <TextField {...bindField('technicalContactEmail')} kind="email" />
+      <TextField {...bindField('technicalContactPhone')} kind="phone" />
+    </>
+  );
+}

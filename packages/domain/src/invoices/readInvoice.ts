@@ -1,0 +1,104 @@
+import {
+  convertReaisToCents,
+  DomainError,
+  extractAccessKey,
+  getAccessKeyNumber,
+  hasTaxIdFormat,
+  LIMITS,
+  normalizeIdentifier,
+  sumNumbers,
+} from '../core';
+import type { Party } from '../loads/schemas';
+import type { Invoice, InvoicePartyRole } from './invoice';
+import { findChild, getText, listChildren, type XmlNode } from './xmlNodes';
+
+const INVOICE_MODEL = '55';
+const CONSUMER_RECEIPT_MODEL = '65';
+const AUTHORIZED_STATUS_CODES = ['100', '150'];
+const DECIMAL_PATTERN = /^\d{1,13}(\.\d+)?$/;
+
+/** By `modFrete`: CIF and FOB. */
+const FREIGHT_PAYERS = new Map<string, InvoicePartyRole>([
+  ['0', 'sender'],
+  ['1', 'recipient'],
+]);
+
+/** Reads one `infNFe`. `protocols` are the file's `infProt` elements. */
+export function readInvoice(element: XmlNode, protocols: XmlNode[]): Invoice {
+  const identification = findChild(element, 'ide');
+  const model = getText(identification, 'mod');
+  if (model === CONSUMER_RECEIPT_MODEL) throw new DomainError('invoices.consumerReceipt');
+  if (model !== INVOICE_MODEL) throw new DomainError('invoices.notAnInvoice');
+  const accessKey = extractAccessKey(getText(element, 'Id'));
+  if (!accessKey) throw new DomainError('invoices.invalidKey');
+
+  const number = getAccessKeyNumber(accessKey);
+  const protocol = protocols.find((candidate) => getText(candidate, 'chNFe') === accessKey);
+  if (protocol && !AUTHORIZED_STATUS_CODES.includes(getText(protocol, 'cStat')))
+    throw new DomainError('invoices.notAuthorized', { number, reason: getText(protocol, 'xMotivo') });
+
+  /** The sum of `field` over `nodes`. Issuers write 0 for a figure that they do not know. */
+  const sumField = (nodes: XmlNode[], field: string, pattern = DECIMAL_PATTERN): number | null => {
+    const texts = nodes.map((node) => getText(node, field)).filter((text) => text !== '');
+    const value = texts.find((text) => !pattern.test(text));
+    if (value !== undefined)
+      throw new DomainError('invoices.invalidNumber', { number, field, value: value.slice(0, 20) });
+    return sumNumbers(texts.map(Number)) || null;
+  };
+  const transport = findChild(element, 'transp');
+  const volumes = listChildren(transport, 'vol');
+  const value = sumField(listChildren(findChild(element, 'total'), 'ICMSTot'), 'vNF');
+  const product = findMainProduct(element);
+
+  return {
+    accessKey,
+    number,
+    valueCents: value === null ? null : convertReaisToCents(value),
+    weightKg: sumField(volumes, 'pesoB'),
+    volumeCount: sumField(volumes, 'qVol', /^\d{1,15}$/),
+    issuer: readParty(findChild(element, 'emit'), 'enderEmit'),
+    recipient: readParty(findChild(element, 'dest'), 'enderDest'),
+    isInbound: getText(identification, 'tpNF') === '0',
+    freightPayer: FREIGHT_PAYERS.get(getText(transport, 'modFrete')) ?? null,
+    productName: getShortText(product, 'xProd'),
+    productCode: getDigits(product, 'NCM', 8),
+    isTestInvoice: getText(identification, 'tpAmb') === '2',
+    hasOtherAddress: 'retirada' in element || 'entrega' in element,
+  };
+}
+
+function findMainProduct(element: XmlNode): XmlNode | undefined {
+  const getValue = (product: XmlNode): number => Number(getText(product, 'vProd'));
+  return listChildren(element, 'det')
+    .flatMap((item) => listChildren(item, 'prod'))
+    .sort((first, second) => getValue(second) - getValue(first))[0];
+}
+
+/** A malformed identifier is left empty, and the load then lists it as missing for its CT-e. */
+function readParty(party: XmlNode | undefined, addressName: string): Party {
+  const address = findChild(party, addressName);
+  const taxId = normalizeIdentifier(getText(party, 'CNPJ') || getText(party, 'CPF'));
+  return {
+    name: getShortText(party, 'xNome'),
+    taxId: hasTaxIdFormat(taxId) ? taxId : '',
+    stateRegistration: getText(party, 'indIEDest') === '2' ? 'ISENTO' : getShortText(party, 'IE'),
+    address: {
+      street: getShortText(address, 'xLgr'),
+      number: getShortText(address, 'nro'),
+      district: getShortText(address, 'xBairro'),
+      postalCode: getDigits(address, 'CEP', 8),
+      cityCode: getDigits(address, 'cMun', 7),
+      cityName: getShortText(address, 'xMun'),
+      state: getShortText(address, 'UF').toUpperCase(),
+    },
+  };
+}
+
+function getShortText(node: XmlNode | undefined, name: string): string {
+  return getText(node, name).slice(0, LIMITS.nameLength).trim();
+}
+
+function getDigits(node: XmlNode | undefined, name: string, length: number): string {
+  const digits = normalizeIdentifier(getText(node, name));
+  return digits.length === length && /^\d+$/.test(digits) ? digits : '';
+}
