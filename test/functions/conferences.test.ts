@@ -61,7 +61,7 @@ describe('submitConference', () => {
   test("does not find another company's load", async () => {
     const { submit } = await createDock();
     await expect(submit((await TestCompany.create()).manager)).rejects.toMatchObject({
-      code: 'common.notFound',
+      code: 'conferences.loadDeleted',
     });
   });
 

@@ -61,7 +61,7 @@ captureScreens('dock check', 'checker', async ({ app, demo, texts, capture }) =>
   await capture('check-detail');
   await capture('outbox-pending', '/outbox');
 
-  await adminFirestore.doc(`loads/${load.id}`).update({ companyId: 'another-company' });
+  await adminFirestore.doc(`loads/${load.id}`).delete();
   await setOnline(page, true);
   await app.expectText(conferences.syncStates.refused);
   await capture('outbox-refused');
@@ -83,6 +83,14 @@ captureScreens('dock check', 'checker', async ({ app, demo, texts, capture }) =>
     'check-delivery-camera-blocked',
     `/conference/${demo.examples.loads.inTransit.id}?stage=delivery`,
   );
+});
+
+captureScreens('checks on a load', 'manager', async ({ app, demo, capture }) => {
+  await app.open(`/loads/${demo.examples.loads.discrepancy.id}`);
+  await app.findText(demo.examples.discrepantCheck.note).scrollIntoViewIfNeeded();
+  await capture('load-checks');
+  await capture('check-detail-synced', `/checks/${demo.examples.discrepantCheck.id}`);
+  await capture('check-unavailable', `/conference/${demo.examples.loads.draft.id}`);
 });
 
 captureScreens('dock check empty', 'emptyCompany', async ({ capture }) => {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { extractAccessKey } from '../core';
+import { DomainError, extractAccessKey } from '../core';
 import type { Load } from '../loads/schemas';
 import type { RecordFields, RecordTransaction } from '../records';
 import { compareCargo, getOpenConferenceStage, isDiscrepancyForced } from './comparison';
@@ -60,7 +60,8 @@ export async function recordConference(
   request: SubmitConferenceRequest,
   checker: { id: string; name: string },
 ): Promise<void> {
-  const load = await transaction.get('loads', request.loadId);
+  const load = await transaction.find('loads', request.loadId);
+  if (!load) throw new DomainError('conferences.loadDeleted');
   // The server derives `result` and `checkedAt`, so a replay is recognized by the other fields.
   const { id, result: _result, checkedAt, ...enteredFields } = request;
   if (await transaction.isReplay('conferences', id, { ...enteredFields, checkerId: checker.id })) return;

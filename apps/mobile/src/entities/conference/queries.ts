@@ -1,9 +1,18 @@
-import { type ConferenceStage, getOpenConferenceStage, hasLateDiscrepancy, type Load } from '@eixo/domain';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  type ConferenceStage,
+  getOpenConferenceStage,
+  hasLateDiscrepancy,
+  type Load,
+} from '@eixo/domain';
 
 import { defineQuery, matchSearch, type PageParams, type Sql, sql } from '@/shared/database';
 
 /** Keeps the bound values of a query under SQLite's limit. */
 const MAX_EXCLUDED_ID_COUNT = 400;
+
+const RECENT_DAY_COUNT = 7;
 
 interface QueueParams {
   stage: ConferenceStage;
@@ -69,22 +78,29 @@ export const findLoadOfInvoice = defineQuery(
   },
 );
 
-/** Discrepancies on open trips that no manager has accepted: late loading checks, and delivery checks. */
-export const listOnRoadDiscrepancies = defineQuery(
-  'listOnRoadDiscrepancies',
-  ['loads', 'conferences'],
+/** The loads on open trips whose loading discrepancy arrived after they had left. */
+export const listLoadsWithLateDiscrepancy = defineQuery(
+  'listLoadsWithLateDiscrepancy',
+  ['loads'],
   async (cache) => {
-    const isOnOpenTrip = sql`trip_status IN ('started', 'delivered')`;
-    const [loads, conferences] = await Promise.all([
-      cache.listRecords('loads', sql`WHERE ${isOnOpenTrip}`),
-      cache.listRecords(
-        'conferences',
-        sql`WHERE load_id IN (SELECT id FROM loads WHERE ${isOnOpenTrip}) AND result = 'discrepancy' ORDER BY +checked_at DESC`,
-      ),
-    ]);
-    const lateConferenceIds = new Set(
-      loads.filter(hasLateDiscrepancy).map(({ check }) => check?.conferenceId),
+    const loads = await cache.listRecords(
+      'loads',
+      sql`WHERE trip_status IN ('started', 'delivered') ORDER BY +number DESC`,
     );
-    return conferences.filter(({ id, stage }) => stage === 'delivery' || lateConferenceIds.has(id));
+    return loads.filter(hasLateDiscrepancy);
   },
+);
+
+/** The recent delivery checks that found a discrepancy and that no later one replaced, newest first. */
+export const listDeliveryDiscrepancies = defineQuery(
+  'listDeliveryDiscrepancies',
+  ['conferences'],
+  (cache, { today, limit }: PageParams & { today: CalendarDate }) =>
+    cache.listRecords(
+      'conferences',
+      sql`WHERE checked_at >= ${addCalendarDays(today, -RECENT_DAY_COUNT)} AND stage = 'delivery' AND result = 'discrepancy'
+        AND NOT EXISTS (SELECT 1 FROM conferences AS later
+          WHERE later.load_id = conferences.load_id AND later.checked_at > conferences.checked_at AND later.stage = 'delivery')
+        ORDER BY checked_at DESC LIMIT ${limit}`,
+    ),
 );

@@ -45,7 +45,7 @@ export function DiscrepancySheet({ editor, onSaved, onDismiss }: DiscrepancyShee
         </>
       }
     >
-      {differences !== '' && <Notice tone="danger" message={differences} />}
+      {differences !== '' && differences !== initialNote && <Notice tone="danger" message={differences} />}
       <NoteInput
         autoFocus={initialNote === ''}
         defaultValue={initialNote}

@@ -1,11 +1,17 @@
-import { ACCESS_KEY_LENGTH, extractAccessKey, normalizeIdentifier, parseInvoiceKeys } from '@eixo/domain';
+import {
+  ACCESS_KEY_LENGTH,
+  extractAccessKey,
+  formatAccessKey,
+  normalizeIdentifier,
+  parseInvoiceKeys,
+} from '@eixo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/shared/feedback';
 import { Input } from '@/shared/form';
 import { useServices } from '@/shared/services';
-import { ButtonRow, IconButton, Notice, Sheet } from '@/shared/ui';
+import { ButtonRow, Column, IconButton, Notice, Sheet, Text } from '@/shared/ui';
 
 import { SCAN_TONES, type ScanFeedback } from '../model/useConferenceDraft';
 
@@ -39,6 +45,8 @@ function KeyEntryForm({ onKey, onDismiss }: Omit<KeyEntrySheetProps, 'feedback'>
   // A key whose issuer has a lettered CNPJ cannot be typed on the number pad.
   const [hasLetters, setHasLetters] = useState(false);
 
+  const typedKey = normalizeIdentifier(text);
+
   /** Leaves whatever is not a key in the field, to be corrected. */
   function submitText(submittedText: string): void {
     const entries = parseInvoiceKeys(submittedText);
@@ -64,7 +72,7 @@ function KeyEntryForm({ onKey, onDismiss }: Omit<KeyEntrySheetProps, 'feedback'>
     <>
       <Input
         label={t('conferences.scanner.keyLabel')}
-        hint={t('conferences.scanner.keyHint', { length: normalizeIdentifier(text).length })}
+        hint={t('conferences.scanner.keyHint')}
         errorCode={isInvalid ? 'conferences.notAKey' : undefined}
         value={text}
         onChangeText={(nextText) => {
@@ -102,6 +110,16 @@ function KeyEntryForm({ onKey, onDismiss }: Omit<KeyEntrySheetProps, 'feedback'>
           </>
         }
       />
+      {typedKey !== '' && (
+        <Column gap="none">
+          <Text weight="semibold" tabular numberOfLines={3}>
+            {formatAccessKey(typedKey)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t('conferences.scanner.keyLength', { length: typedKey.length })}
+          </Text>
+        </Column>
+      )}
       <ButtonRow
         buttons={[
           { label: t('common.actions.done'), variant: 'secondary', isGloved: true, onPress: onDismiss },

@@ -57,6 +57,11 @@ export function ScannerCard({ isPaused = false, onScan }: ScannerCardProps): Rea
     setFeedback(scanFeedback);
   }
 
+  function toggleTyping(isOpen: boolean): void {
+    setIsTyping(isOpen);
+    setFeedback(null);
+  }
+
   function renderCameraAction(): ReactNode {
     if (status === 'blocked')
       return (
@@ -116,7 +121,7 @@ export function ScannerCard({ isPaused = false, onScan }: ScannerCardProps): Rea
         <ViewfinderButton
           icon="keypad"
           label={t('conferences.scanner.typeKey')}
-          onPress={() => setIsTyping(true)}
+          onPress={() => toggleTyping(true)}
         />
         {renderCameraAction()}
       </Inline>
@@ -131,10 +136,7 @@ export function ScannerCard({ isPaused = false, onScan }: ScannerCardProps): Rea
         <KeyEntrySheet
           feedback={feedback}
           onKey={(key) => void handleScan(key, 'keyboard')}
-          onDismiss={() => {
-            setIsTyping(false);
-            setFeedback(null);
-          }}
+          onDismiss={() => toggleTyping(false)}
         />
       )}
     </SummaryCard>

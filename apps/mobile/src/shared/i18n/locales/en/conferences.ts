@@ -55,7 +55,8 @@ export const conferences = {
     denied: 'The camera is off for Eixo. You can still type the keys.',
     allow: 'Allow camera',
     keyLabel: 'Invoice key',
-    keyHint: '{{length}} of 44 characters. A barcode reader can type here too.',
+    keyHint: 'A barcode reader can type here too.',
+    keyLength: '{{length}} of 44 characters',
     addKey: 'Add key',
     paste: 'Paste',
     switchKeyboard: 'Switch between digits and letters',
@@ -112,7 +113,7 @@ export const conferences = {
   },
   detail: {
     title: 'Check',
-    headline: { ok: 'The cargo matches the load', discrepancy: 'The check found a discrepancy' },
+    headline: { ok: 'The check found no discrepancy', discrepancy: 'The check found a discrepancy' },
     pending: 'Saved on this phone. It is sent as soon as there is a connection.',
     refused: 'The server refused this check.',
     load: 'Load',
@@ -152,6 +153,7 @@ export const conferences = {
   errors: {
     cameraUnavailable: 'The camera did not start. Close other apps that use it and try again.',
     countRequired: 'Count the volumes first.',
+    loadDeleted: 'The office deleted this load, so its check cannot be stored.',
     notAKey: 'This is not an invoice key. A key has 44 characters.',
     noteRequired: 'Describe the discrepancy.',
     photoFileMissing: 'A photo is no longer on this phone.',

@@ -8,7 +8,7 @@ export const conferences: typeof english = {
   list: {
     filters: { loading: 'A conferir', delivery: 'Em trânsito', recent: 'Recentes' },
     searchPlaceholder: 'Carga ou cliente',
-    offline: 'Sem conexão. Você pode continuar conferindo.',
+    offline: 'Sem conexão. Pode seguir conferindo.',
     inProgress: 'Em andamento',
     missingLoad: 'Carga excluída',
     scan: 'Bipar uma nota',
@@ -36,7 +36,7 @@ export const conferences: typeof english = {
   },
   check: {
     title: { loading: 'Conferir {{reference}}', delivery: 'Entrega {{reference}}' },
-    offline: 'Sem conexão. A conferência será enviada depois.',
+    offline: 'Sem conexão. O envio fica para depois.',
     closedTitle: 'Esta carga não pode ser conferida agora',
     closedHint: 'Ela é um rascunho, foi cancelada ou já seguiu adiante. Fale com o escritório.',
     note: 'Observação',
@@ -63,7 +63,8 @@ export const conferences: typeof english = {
     denied: 'A câmera está desativada para o Eixo. Você ainda pode digitar as chaves.',
     allow: 'Permitir câmera',
     keyLabel: 'Chave da nota',
-    keyHint: '{{length}} de 44 caracteres. Um leitor de código de barras também digita aqui.',
+    keyHint: 'Um leitor de código de barras também digita aqui.',
+    keyLength: '{{length}} de 44 caracteres',
     addKey: 'Adicionar chave',
     paste: 'Colar',
     switchKeyboard: 'Alternar entre números e letras',
@@ -71,8 +72,8 @@ export const conferences: typeof english = {
   scans: {
     matched: '{{invoice}} lida',
     repeated: '{{invoice}} já foi lida',
-    unknown: '{{invoice}} sinalizada: não é desta carga',
-    notAKey: 'Este código não é uma chave de nota',
+    unknown: '{{invoice}}: fora desta carga',
+    notAKey: 'Não é uma chave de nota',
   },
   invoices: {
     title: 'Notas fiscais',
@@ -120,7 +121,7 @@ export const conferences: typeof english = {
   },
   detail: {
     title: 'Conferência',
-    headline: { ok: 'A mercadoria confere com a carga', discrepancy: 'A conferência achou divergência' },
+    headline: { ok: 'Conferida sem divergência', discrepancy: 'Conferida com divergência' },
     pending: 'Salva neste celular. Será enviada assim que houver conexão.',
     refused: 'O servidor recusou esta conferência.',
     load: 'Carga',
@@ -141,7 +142,7 @@ export const conferences: typeof english = {
   outbox: {
     title: 'Fila de envio',
     view: 'Ver',
-    offline: 'Sem conexão. O envio continua ao reconectar.',
+    offline: 'Sem conexão. O envio fica para depois.',
     pendingCount_one: '{{count}} registro aguarda envio',
     pendingCount_other: '{{count}} registros aguardam envio',
     refusedCount_one: '{{count}} registro foi recusado',
@@ -161,6 +162,7 @@ export const conferences: typeof english = {
   errors: {
     cameraUnavailable: 'A câmera não abriu. Feche outros apps que a usam e tente de novo.',
     countRequired: 'Conte os volumes primeiro.',
+    loadDeleted: 'O escritório excluiu esta carga, e a conferência não pode ser registrada.',
     notAKey: 'Isto não é uma chave de nota. A chave tem 44 caracteres.',
     noteRequired: 'Descreva a divergência.',
     photoFileMissing: 'Uma foto não está mais neste celular.',
