@@ -21,6 +21,7 @@ import { Filter } from 'firebase-admin/firestore';
 
 import { defineMemberCallable } from '../core/callable';
 import type { ServerTransaction } from '../core/transaction';
+import { closeTripManifest } from '../fiscal/manifests';
 
 async function queryDepartureRecords(
   transaction: ServerTransaction,
@@ -76,5 +77,7 @@ export const runTripCommand = defineMemberCallable(
     if (!canRunTripCommand(context.user.role, command.action))
       throw new DomainError('common.permissionDenied');
     await context.runTransaction((transaction) => applyCommand(transaction, command));
+    if (command.action === 'deliver' || command.action === 'abort')
+      await closeTripManifest(context, command.tripId);
   },
 );

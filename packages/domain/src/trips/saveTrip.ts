@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { DomainError } from '../core';
 import { getChangedFields, parseOrThrow, type RecordTransaction } from '../records';
@@ -18,11 +18,14 @@ export const tripFieldsSchema = tripSchema.pick({
   crossedStates: true,
 });
 
-export const tripInputSchema = tripFieldsSchema.refine(
+export type TripInput = z.infer<typeof tripFieldsSchema>;
+
+export const advanceWithinFreightCheck = z.refine<Pick<TripInput, 'advanceCents' | 'agreedFreightCents'>>(
   ({ advanceCents, agreedFreightCents }) => advanceCents <= agreedFreightCents,
   { path: ['advanceCents'], error: 'trips.advanceAboveFreight' },
 );
-export type TripInput = z.infer<typeof tripInputSchema>;
+
+const tripInputSchema = tripFieldsSchema.check(advanceWithinFreightCheck);
 
 type TripDisplayNames = Pick<Trip, 'vehiclePlate' | 'driverName' | 'aggregateName'>;
 

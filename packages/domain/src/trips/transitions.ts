@@ -145,7 +145,8 @@ export async function cancelTrip(
 ): Promise<void> {
   if (trip.status === 'cancelled' && trip.cancellationReason === reason) return;
   assertTripStatus(trip, expectedStatus);
-  assertNoLiveManifest(trip);
+  // The manifest of a trip that has left is closed after the abort, as after a delivery.
+  if (trip.status === 'planned') assertNoLiveManifest(trip);
 
   for (const load of await getTripLoads(transaction, trip)) {
     await transaction.update('loads', load.id, { trip: null, status: getFreedLoadStatus(load) });
@@ -156,7 +157,6 @@ export async function cancelTrip(
     loadIds: [],
   });
 
-  const today = await getToday(transaction);
-  if (!wasAdvancePaid) await revokeTripAdvance(transaction, trip, today);
-  else if (trip.status === 'planned') await recordTripAdvance(transaction, trip, today);
+  if (!wasAdvancePaid) await revokeTripAdvance(transaction, trip);
+  else if (trip.status === 'planned') await recordTripAdvance(transaction, trip, await getToday(transaction));
 }

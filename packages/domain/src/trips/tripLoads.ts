@@ -5,15 +5,14 @@ import { assertTripEditable, summarizeTrip } from './tripState';
 
 export const ASSIGNABLE_LOAD_STATUSES: LoadStatus[] = ['ready', 'awaitingCheck', 'checked', 'discrepancy'];
 
-function assertAssignable({ number, status, trip }: Load): void {
-  const reference = formatReference('loads', number);
+function assertAssignable({ id, number, status, trip }: Load): void {
+  const params = { loadId: id, reference: formatReference('loads', number) };
   if (trip) {
     const tripReference = formatReference('trips', trip.number);
-    throw new DomainError('trips.loadOnAnotherTrip', { reference, tripReference });
+    throw new DomainError('trips.loadOnAnotherTrip', { ...params, tripReference });
   }
-  if (status === 'draft') throw new DomainError('trips.loadIsDraft', { reference });
-  if (!ASSIGNABLE_LOAD_STATUSES.includes(status))
-    throw new DomainError('trips.loadUnavailable', { reference });
+  if (status === 'draft') throw new DomainError('trips.loadIsDraft', params);
+  if (!ASSIGNABLE_LOAD_STATUSES.includes(status)) throw new DomainError('trips.loadUnavailable', params);
 }
 
 /** Adds all of `loadIds` or none. A load that is already on the trip is skipped. */

@@ -9,3 +9,12 @@ export const listAggregates = defineQuery(
       sql`WHERE archived = ${Number(archived)} AND ${matchSearch(search)} ORDER BY sort_name LIMIT ${limit}`,
     ),
 );
+
+export const getAggregateWithAccount = defineQuery(
+  'getAggregateWithAccount',
+  ['aggregates', 'aggregateBankAccounts'],
+  async (cache, id: string) => {
+    const aggregate = await cache.findRecord('aggregates', id);
+    return aggregate && { aggregate, bankAccount: await cache.findRecord('aggregateBankAccounts', id) };
+  },
+);

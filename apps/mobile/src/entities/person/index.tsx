@@ -5,6 +5,8 @@ import { Avatar, type RowProps } from '@/shared/ui';
 /** Someone who hauls for the company. */
 export type Person = Aggregate | Driver;
 
+export type PersonCollection = 'aggregates' | 'drivers';
+
 export function describePerson({ name, taxId, phone }: Person): RowProps {
   return {
     title: name,

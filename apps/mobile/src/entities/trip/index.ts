@@ -3,3 +3,5 @@ export * from './queries';
 export * from './status';
 export * from './TripPickerField';
 export * from './TripRow';
+export * from './TripCard';
+export * from './crewQueries';

@@ -194,3 +194,15 @@ export const listAssignableLoads = defineQuery(
         ORDER BY +number DESC LIMIT ${limit}`,
     ),
 );
+
+/** The tax documents of a trip and its loads that the authority has authorized and not cancelled. */
+export const listTripTaxDocuments = defineQuery(
+  'listTripTaxDocuments',
+  ['taxDocuments', 'loads'],
+  (cache, tripId: string) =>
+    cache.listRecords(
+      'taxDocuments',
+      sql`WHERE +status IN ('authorized', 'closed')
+      AND (trip_id = ${tripId} OR load_id IN (SELECT id FROM loads WHERE trip_id = ${tripId}))`,
+    ),
+);

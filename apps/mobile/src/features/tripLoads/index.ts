@@ -1,2 +1,3 @@
 export * from './ui/AcceptDiscrepancySheet';
 export * from './ui/AssignToTripSheet';
+export * from './ui/TripLoadsSection';

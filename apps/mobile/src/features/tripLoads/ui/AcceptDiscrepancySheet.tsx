@@ -1,4 +1,5 @@
 import { discrepancyAcceptanceInputSchema, DomainError, formatReference, type Load } from '@eixo/domain';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { sendTripCommand } from '@/entities/trip';
 import { useFeedback } from '@/shared/feedback';
 import { FormSheet, TextField, useSubmit, useZodForm } from '@/shared/form';
 import { useRecord, useWorkspace } from '@/shared/session';
-import { Card, Text, ValueRow } from '@/shared/ui';
+import { Card, Text, TextButton, ValueRow } from '@/shared/ui';
 
 /** Shows the load's latest check and takes a manager's reason for letting the load go as it is. */
 export function AcceptDiscrepancySheet({ load, onDismiss }: { load: Load; onDismiss(): void }): ReactNode {
@@ -56,6 +57,13 @@ export function AcceptDiscrepancySheet({ load, onDismiss }: { load: Load; onDism
             value={conference.checkerName || t('common.deletedUser')}
           />
           {conference.note !== '' && <Text variant="detail">{conference.note}</Text>}
+          <TextButton
+            label={t('trips.discrepancy.openCheck')}
+            onPress={() => {
+              onDismiss();
+              router.push(`/checks/${conference.id}`);
+            }}
+          />
         </Card>
       )}
       <TextField

@@ -1,0 +1,1 @@
+export { EditAggregatePage as default } from '@/pages/aggregates/AggregateFormPage';

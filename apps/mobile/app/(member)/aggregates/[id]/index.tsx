@@ -1,0 +1,1 @@
+export { AggregateDetailPage as default } from '@/pages/aggregates/AggregateDetailPage';

@@ -1,0 +1,1 @@
+export { AggregateListPage as default } from '@/pages/aggregates/AggregateListPage';

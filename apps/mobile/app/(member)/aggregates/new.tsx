@@ -1,0 +1,1 @@
+export { NewAggregatePage as default } from '@/pages/aggregates/AggregateFormPage';

@@ -1,0 +1,1 @@
+export { EditDriverPage as default } from '@/pages/drivers/DriverFormPage';

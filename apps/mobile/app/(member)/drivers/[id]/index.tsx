@@ -1,0 +1,1 @@
+export { DriverDetailPage as default } from '@/pages/drivers/DriverDetailPage';

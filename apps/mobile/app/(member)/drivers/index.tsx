@@ -1,0 +1,1 @@
+export { DriverListPage as default } from '@/pages/drivers/DriverListPage';

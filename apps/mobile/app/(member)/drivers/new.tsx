@@ -1,0 +1,1 @@
+export { NewDriverPage as default } from '@/pages/drivers/DriverFormPage';

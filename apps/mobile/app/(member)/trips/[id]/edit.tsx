@@ -1,0 +1,1 @@
+export { EditTripPage as default } from '@/pages/trips/TripFormPage';

@@ -1,0 +1,1 @@
+export { TripDetailPage as default } from '@/pages/trips/TripDetailPage';

@@ -1,0 +1,1 @@
+export { NewTripPage as default } from '@/pages/trips/TripFormPage';

@@ -1,0 +1,3 @@
+export * from './model/useAggregateForm';
+export * from './ui/AggregateFields';
+export * from './ui/NewAggregateSheet';

@@ -1,0 +1,3 @@
+export * from './model/useCiotRequest';
+export * from './ui/CiotRequestError';
+export * from './ui/ManualCiotSheet';

@@ -1,0 +1,3 @@
+export * from './model/useDriverForm';
+export * from './ui/DriverFields';
+export * from './ui/NewDriverSheet';

@@ -1,0 +1,50 @@
+import { type Aggregate, canRead } from '@eixo/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { VehicleRow } from '@/entities/vehicle';
+import { useAnonymizeAction } from '@/features/anonymization';
+import { useRecord, useWorkspace } from '@/shared/session';
+import { Card, RowGroup, Section, ValueRow } from '@/shared/ui';
+import { PersonDetailScreen } from '@/widgets/people';
+import { RecordScreen } from '@/widgets/screen';
+
+export function AggregateDetailPage(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <RecordScreen title={t('trips.aggregates.detailTitle')} query={useRecord('aggregates', id)}>
+      {(aggregate) => <AggregateDetail aggregate={aggregate} />}
+    </RecordScreen>
+  );
+}
+
+function AggregateDetail({ aggregate }: { aggregate: Aggregate }): ReactNode {
+  const { t } = useTranslation();
+  const canReadAccount = canRead(useWorkspace().role, 'aggregateBankAccounts');
+  const vehicle = useRecord('vehicles', aggregate.vehicleId).data;
+  const bankAccount = useRecord('aggregateBankAccounts', canReadAccount ? aggregate.id : null).data;
+
+  return (
+    <PersonDetailScreen
+      collection="aggregates"
+      person={aggregate}
+      extraAction={useAnonymizeAction('aggregates', aggregate)}
+    >
+      {vehicle && (
+        <RowGroup>
+          <VehicleRow vehicle={vehicle} />
+        </RowGroup>
+      )}
+      {canReadAccount && (
+        <Section title={t('trips.aggregates.payment')}>
+          <Card>
+            <ValueRow label={t('trips.aggregates.bankInfo')} value={bankAccount?.bankInfo || '—'} />
+            <ValueRow label={t('trips.aggregates.pixKey')} value={bankAccount?.pixKey?.value ?? '—'} />
+          </Card>
+        </Section>
+      )}
+    </PersonDetailScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './PersonDetailScreen';
+export * from './PersonListScreen';

@@ -1,0 +1,2 @@
+export * from './AggregateTermsFields';
+export * from './CrewFields';

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+
+import { TestCompany } from '../support/testCompany';
+import { expect, test } from './support/AppDriver';
+
+async function dragStop(page: Page, place: string, targetPlace: string): Promise<void> {
+  const handle = page.getByLabel(`Reorder ${place}`);
+  await handle.hover();
+  const source = await handle.boundingBox();
+  const target = await page.getByLabel(`Reorder ${targetPlace}`).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(source.x + source.width / 2, target.y + target.height / 4, { steps: 20 });
+  // The list finds the drop position in an animation frame.
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+}
+
+test('a dispatcher builds a three-stop, two-load trip with an aggregate, drags a stop and closes it', async ({
+  app,
+  page,
+}) => {
+  const company = await TestCompany.create();
+  const vehicle = await company.add('vehicles', { owned: false });
+  await company.add('aggregates', { vehicleId: vehicle.id });
+  await company.add('loads', { number: 1, status: 'checked' });
+  await company.add('loads', { number: 2, status: 'checked' });
+  await app.signIn(await company.addUser('dispatcher'));
+
+  await app.press('Trips', 'tab');
+  await app.press('New trip');
+  await app.press('Aggregate');
+  await app.press(/Paulo Teixeira/);
+  await app.fill('Agreed freight', '5000');
+  await app.fill('Advance', '2000');
+  await app.press('Use my position');
+  await app.fill('To', 'Curitiba, PR');
+  await app.fill('Distance', '480');
+  await app.press('Save trip');
+  await app.expectText('1 thing before it can leave');
+
+  await app.press('Add stop');
+  await app.fill('Place', 'Registro, SP');
+  await app.fill('Distance', '286');
+  await app.press('Save stop');
+  await app.expectText('Stop saved');
+  await dragStop(page, 'Registro, SP', 'Curitiba, PR');
+  await app.expectText('2 legs to review');
+  await app.press('Review: 2 legs to review');
+  await app.press('Save stop');
+  await app.press('Review: 1 leg to review');
+  await app.fill('Distance', '252');
+  await app.press('Save stop');
+  await app.expectText(/Route · 538\skm/);
+
+  await app.press('Add load');
+  await app.press(/L-0001/);
+  await app.press(/L-0002/);
+  await app.press('Add 2 loads');
+  await app.expectText('2 loads cleared');
+
+  await app.press('Request CIOT');
+  await app.expectText('CIOT is recorded');
+  await app.press('Start trip');
+  await app.expectText('Start T-0001?');
+  await app.press('Start trip');
+  await app.press('Deliver');
+  await app.press('Confirm delivery');
+  await app.press('Close trip');
+  await app.expectText('Close T-0001');
+  await app.press('Close trip');
+  await app.expectText('The aggregate is still to be paid');
+
+  expect(await company.list('trips')).toMatchObject([
+    {
+      status: 'closed',
+      endOdometerKm: 50_538,
+      stops: [
+        { place: 'Campinas, SP' },
+        { place: 'Registro, SP', legKm: 286 },
+        { place: 'Curitiba, PR', legKm: 252 },
+      ],
+    },
+  ]);
+  expect(await company.list('loads')).toMatchObject([{ status: 'delivered' }, { status: 'delivered' }]);
+  expect(await company.list('financeEntries')).toMatchObject([{ source: 'advance', paidCents: 200_000 }]);
+});
