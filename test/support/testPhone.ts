@@ -15,7 +15,7 @@ import { Session } from '@/shared/session/Session';
 import type { Workspace } from '@/shared/session/Workspace';
 
 import { connectEmulators } from '../../dev/connectEmulators';
-import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../../dev/environment';
+import { FIREBASE_OPTIONS, LOOPBACK_HOST, PORTS } from '../../dev/environment';
 import { createFakeConnectivity } from '../fakes/device/fakeConnectivity';
 import { createFakePhotoDirectories } from '../fakes/device/fakePhotoDirectories';
 import { addCleanup } from './cleanups';
@@ -25,9 +25,9 @@ import { waitUntil } from './waitUntil';
 logger.silence();
 
 /** The data services of one phone: its own Firebase app, SQLite files and storage. They outlive a `Session`. */
-export function createTestPhone() {
+export function createTestPhone(ports = PORTS) {
   const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
-  const firebase = connectEmulators(createFirebaseClients(app, inMemoryPersistence), LOOPBACK_HOST);
+  const firebase = connectEmulators(createFirebaseClients(app, inMemoryPersistence), LOOPBACK_HOST, ports);
   const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'eixo-phone-'));
   const storedValues = new Map<string, string>();
 

@@ -1,4 +1,3 @@
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
@@ -11,6 +10,7 @@ import type { Services } from '@/shared/services';
 
 import { createDeviceCapture } from './capture';
 import { createDeviceConnectivity } from './connectivity';
+import { createDatabaseAdapter } from './database';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceDocuments } from './documents';
 import { deviceLocation } from './location';
@@ -19,7 +19,7 @@ import { openPhotoDirectory } from './photoDirectory';
 export function createDeviceServices(firebaseOptions: FirebaseOptions): Services {
   return {
     firebase: createFirebaseClients(initializeApp(firebaseOptions), getReactNativePersistence(AsyncStorage)),
-    createDatabaseAdapter: (options) => new SQLiteAdapter({ ...options, jsi: false }),
+    createDatabaseAdapter,
     openPhotoDirectory,
     storage: AsyncStorage,
     connectivity: createDeviceConnectivity(),

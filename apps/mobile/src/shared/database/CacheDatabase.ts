@@ -7,6 +7,9 @@ import { buildRecordStatements, getTombstoneId, type VersionedDocument } from '.
 import { buildUpsertStatements, MAX_SQL_PARAMETER_COUNT, Sql, splitIntoChunks, sql } from './sql';
 import { SqlDatabase } from './SqlDatabase';
 
+/** SQLite's messages for a damaged file. */
+const CORRUPTION_PATTERN = /malformed|not a database|corrupt|no such table/i;
+
 interface StoreOptions {
   /** Sync cursors, written in the same transaction as the documents. */
   state?: Record<string, unknown>;
@@ -21,13 +24,20 @@ export class CacheDatabase {
   private readonly runExclusively = pLimit(1);
   private isErased = false;
 
+  /** Called when a statement fails because the file is damaged. The statement still rejects. */
+  onCorruption = (): void => {};
+
   constructor(services: Pick<DataServices, 'createDatabaseAdapter'>, userId: string) {
-    const adapter = services.createDatabaseAdapter({ dbName: `cache-${userId}`, schema: CACHE_SCHEMA });
+    const adapter = services.createDatabaseAdapter({
+      dbName: `cache-${userId}`,
+      schema: CACHE_SCHEMA,
+      isCache: true,
+    });
     this.database = new SqlDatabase(adapter);
   }
 
   selectRows<Row>(query: Sql): Promise<Row[]> {
-    return this.database.select<Row>(query.text, query.parameters);
+    return this.detectCorruption(this.database.select<Row>(query.text, query.parameters));
   }
 
   /** The only value of a one-row query such as `COUNT` or `SUM`; SQL `NULL` becomes 0. */
@@ -67,7 +77,7 @@ export class CacheDatabase {
         ...buildRecordStatements(collection, newerDocuments),
         ...buildUpsertStatements('sync_state', ['id', 'json'], stateRows),
       ];
-      if (statements.length > 0) await this.database.execute(statements);
+      if (statements.length > 0) await this.detectCorruption(this.database.execute(statements));
       if (notify && newerDocuments.length > 0) this.notifyChange(collection);
     });
   }
@@ -84,7 +94,21 @@ export class CacheDatabase {
   /** Deletes all data. Later writes through this instance, from requests still in flight, are dropped. */
   erase(): Promise<void> {
     this.isErased = true;
+    return this.reset();
+  }
+
+  /** Deletes all data, after the writes that are already queued. */
+  reset(): Promise<void> {
     return this.runExclusively(() => this.database.reset());
+  }
+
+  private async detectCorruption<Result>(statement: Promise<Result>): Promise<Result> {
+    try {
+      return await statement;
+    } catch (error) {
+      if (CORRUPTION_PATTERN.test(String(error))) this.onCorruption();
+      throw error;
+    }
   }
 
   private async filterNewerDocuments<C extends CachedCollection>(

@@ -20,6 +20,8 @@ export interface DatabaseOptions {
   dbName: string;
   schema: AppSchema;
   migrations?: SchemaMigrations;
+  /** The file can be rebuilt, so it is left out of backups and the system may delete it. */
+  isCache?: boolean;
 }
 
 export interface KeyValueStorage {

@@ -177,12 +177,18 @@ export class CollectionSync {
 
   private async readPage(constraints: QueryConstraint[]): Promise<QueryDocumentSnapshot[]> {
     const { docs } = await getDocsFromServer(this.buildQuery([...constraints, limit(PAGE_SIZE)]));
-    if (this.run.signal.aborted) throw new Error(`The sync of ${this.name} was aborted.`);
+    this.assertRunning();
     return docs;
   }
 
-  private storePage(page: QueryDocumentSnapshot[], state?: Record<string, unknown>): Promise<void> {
-    return this.run.cache.storeDocuments(this.name, toVersionedDocuments(page), { state });
+  private async storePage(page: QueryDocumentSnapshot[], state?: Record<string, unknown>): Promise<void> {
+    this.assertRunning();
+    await this.run.cache.storeDocuments(this.name, toVersionedDocuments(page), { state });
+  }
+
+  /** A cursor stored by an aborted run could describe a cache that has been reset since. */
+  private assertRunning(): void {
+    if (this.run.signal.aborted) throw new Error(`The sync of ${this.name} was aborted.`);
   }
 
   private buildQuery(constraints: QueryConstraint[]): Query {

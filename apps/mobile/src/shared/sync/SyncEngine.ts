@@ -28,19 +28,22 @@ export interface SyncStatus {
   error: DomainError | null;
 }
 
+const INITIAL_STATUS: SyncStatus = {
+  hasOpenRecords: false,
+  isHistoryComplete: false,
+  historyRecordCount: 0,
+  error: null,
+};
+
 /** Copies what `member` may read from Firestore to the cache, and restarts after a failure or reconnect. */
 export class SyncEngine {
-  readonly status = createStore<SyncStatus>(() => ({
-    hasOpenRecords: false,
-    isHistoryComplete: false,
-    historyRecordCount: 0,
-    error: null,
-  }));
+  readonly status = createStore(() => INITIAL_STATUS);
 
   private readonly collections: CachedCollection[];
   private controller = new AbortController();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private needsCacheReset = false;
   private unsubscribeFromConnectivity: (() => void) | null = null;
 
   constructor(
@@ -53,7 +56,9 @@ export class SyncEngine {
 
   /** Resolves once the stored status is read. The sync continues in the background. */
   async start(): Promise<void> {
-    this.status.setState((await this.cache.readState<Partial<SyncStatus>>('status')) ?? {});
+    this.cache.onCorruption = () => this.rebuildCache();
+    // An unreadable status counts as a first sync, whose run reports or repairs the failure.
+    this.status.setState((await this.cache.readState<Partial<SyncStatus>>('status').catch(() => null)) ?? {});
     this.unsubscribeFromConnectivity = this.services.connectivity.subscribe(() => void this.restart());
     void this.restart();
   }
@@ -93,6 +98,10 @@ export class SyncEngine {
   }
 
   private async runSync(signal: AbortSignal, onError: SyncRun['onError']): Promise<void> {
+    if (this.needsCacheReset) {
+      await this.cache.reset();
+      this.needsCacheReset = false;
+    }
     const tokenIssuedAtMs = await refreshToken(this.services, this.member);
     const tokenReceivedAt = performance.now();
     const run: SyncRun = {
@@ -109,30 +118,38 @@ export class SyncEngine {
     );
 
     await Promise.all(collectionSyncs.map((collectionSync) => collectionSync.loadOpenRecords()));
-    await this.saveStatus({ hasOpenRecords: true });
+    await this.saveStatus(signal, { hasOpenRecords: true });
     await Promise.all(collectionSyncs.map((collectionSync) => collectionSync.followChanges()));
     this.status.setState({ error: null });
     this.retryDelayMs = FIRST_RETRY_DELAY_MS;
 
-    this.loadHistory(collectionSyncs).catch(onError);
+    this.loadHistory(signal, collectionSyncs).catch(onError);
   }
 
-  private async loadHistory(collectionSyncs: CollectionSync[]): Promise<void> {
+  private async loadHistory(signal: AbortSignal, collectionSyncs: CollectionSync[]): Promise<void> {
     const onPage = (recordCount: number): void =>
       this.status.setState((status) => ({ historyRecordCount: status.historyRecordCount + recordCount }));
     // A checker works only on open loads.
     if (this.member.role !== 'checker') {
       for (const collectionSync of collectionSyncs) await collectionSync.loadHistory({ onPage });
     }
-    await this.saveStatus({ isHistoryComplete: true });
+    await this.saveStatus(signal, { isHistoryComplete: true });
   }
 
-  private async saveStatus(changes: Partial<SyncStatus>): Promise<void> {
+  private async saveStatus(signal: AbortSignal, changes: Partial<SyncStatus>): Promise<void> {
+    if (signal.aborted) return;
     const { hasOpenRecords, isHistoryComplete } = { ...this.status.getState(), ...changes };
     await this.cache.storeDocuments('companies', [], {
       state: { status: { hasOpenRecords, isHistoryComplete } },
     });
-    this.status.setState(changes);
+    if (!signal.aborted) this.status.setState(changes);
+  }
+
+  private rebuildCache(): void {
+    if (this.needsCacheReset) return;
+    this.needsCacheReset = true;
+    this.status.setState(INITIAL_STATUS);
+    void this.restart();
   }
 
   private scheduleRetry(error: unknown): void {

@@ -1,10 +1,13 @@
 import { radii, spacing, touchTargets } from '@eixo/design-tokens';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { defineStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Leaves the chips before the selected one partly visible. */
+const SELECTED_CHIP_INSET = 160;
 
 export interface Choice<Value> {
   value: Value;
@@ -24,8 +27,19 @@ export function FilterChips<Value extends string>({
   onChange,
 }: ChoicesProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = offsets[value];
+
+  // A link can select a chip that is outside the screen.
+  useEffect(() => {
+    if (selectedOffset !== undefined)
+      scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -41,6 +55,9 @@ export function FilterChips<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(choice.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((known) => ({ ...known, [choice.value]: layout.x }))
+            }
             style={styles.chipTarget}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>

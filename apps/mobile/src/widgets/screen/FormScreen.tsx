@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
 import { ActionError, type InlineAction } from '@/shared/feedback';
@@ -28,20 +28,25 @@ export function FormScreen<Values extends FieldValues>({
   ...screen
 }: FormScreenProps<Values>): ReactNode {
   const isSubmitting = submits.some(({ action }) => action.isRunning);
-  const failedSubmit = submits.find(({ action }) => action.error);
+  const [pressedIndex, setPressedIndex] = useState(submits.length - 1);
+  const pressedSubmit = submits[pressedIndex];
   return (
     <Screen
       {...screen}
       bottomBar={
         <>
-          {failedSubmit && !isSubmitting && <ActionError action={failedSubmit.action} />}
+          {pressedSubmit && <ActionError action={pressedSubmit.action} />}
           {summary}
           <ButtonRow
             buttons={submits.map(({ label, action }, index) => ({
               label,
               variant: index === submits.length - 1 ? 'primary' : 'secondary',
               isLoading: action.isRunning,
-              onPress: () => void (isSubmitting || action.run()),
+              onPress: () => {
+                if (isSubmitting) return;
+                setPressedIndex(index);
+                void action.run();
+              },
             }))}
           />
         </>

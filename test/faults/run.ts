@@ -1,0 +1,35 @@
+import '../support/useWebChannel';
+
+import { parseArgs } from 'node:util';
+
+import { setLogLevel } from 'firebase/firestore';
+
+import { runWithoutTriggers } from '../../dev/seed/writeRecords';
+import { runCleanups } from '../support/cleanups';
+import { runSimulation } from './runSimulation';
+
+const { values: options } = parseArgs({
+  options: { runs: { type: 'string', default: '100' }, seed: { type: 'string', default: '1' } },
+});
+
+// The SDK logs each injected disconnection.
+setLogLevel('silent');
+
+async function runSimulations(runCount: number, firstSeed: number): Promise<void> {
+  let failureCount = 0;
+  for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
+    try {
+      await runSimulation(seed);
+      console.log(`Seed ${seed} passed`);
+    } catch (error) {
+      failureCount++;
+      console.error(`${error.message}\nReplay: npm run test:faults -- --runs 1 --seed ${seed}`);
+    }
+    await runCleanups();
+  }
+  console.log(`${runCount - failureCount} passed, ${failureCount} failed`);
+  process.exit(failureCount > 0 ? 1 : 0);
+}
+
+// The triggers only write history and display names, which no invariant reads.
+void runWithoutTriggers(() => runSimulations(Number(options.runs), Number(options.seed)));
