@@ -37,6 +37,16 @@ function useAttentionDescription(item: AttentionItem): RowProps & { href: string
         ),
       };
     }
+    case 'deliveryDiscrepancy':
+      return {
+        icon: 'alert-circle',
+        tone: 'danger',
+        href: `/checks/${item.conference.id}`,
+        title: t('home.attention.deliveryDiscrepancy', {
+          reference: formatReference('loads', item.conference.loadNumber),
+        }),
+        subtitle: item.conference.customerName,
+      };
     case 'rejectedDocument':
     case 'pendingDocument': {
       const { id, kind, reference, reason, subjectName } = item.document;

@@ -53,7 +53,13 @@ const DISCREPANT_CHECK = {
 test('a discrepancy that synced after the trip started is listed', async () => {
   expect(
     await listKinds({
-      loads: [buildRecord('loads', 'company', { status: 'inTransit', check: DISCREPANT_CHECK })],
+      loads: [
+        buildRecord('loads', 'company', {
+          status: 'inTransit',
+          trip: { id: 'trip', number: 1, plate: '', status: 'started' },
+          check: DISCREPANT_CHECK,
+        }),
+      ],
     }),
   ).toEqual(['discrepancy']);
 });

@@ -3,6 +3,7 @@ import {
   type CalendarDate,
   canRead,
   canWrite,
+  type Conference,
   type Load,
   type MaintenancePlan,
   type Quote,
@@ -13,6 +14,7 @@ import {
   type Vehicle,
 } from '@eixo/domain';
 
+import { listDeliveryDiscrepancies, listLoadsWithLateDiscrepancy } from '@/entities/conference/queries';
 import { listUnsettledTrips } from '@/entities/financeEntry/queries';
 import { listLoads } from '@/entities/load/queries';
 import { listBlockedTrips } from '@/entities/trip/queries';
@@ -23,6 +25,7 @@ import { type CacheDatabase, defineQuery, type PageParams, sql } from '@/shared/
 type AttentionSubject =
   | { kind: 'discrepancy' | 'unbilledDelivery' | 'awaitingCheck'; load: Load }
   | { kind: 'rejectedDocument' | 'pendingDocument'; document: TaxDocument }
+  | { kind: 'deliveryDiscrepancy'; conference: Conference }
   | { kind: 'blockedTrip'; trip: Trip; blockerCount: number }
   | { kind: 'unpaidAggregate'; trip: Trip }
   | { kind: 'expiringQuote'; quote: Quote }
@@ -46,11 +49,23 @@ const SOURCES: AttentionSource[] = [
   {
     isShownTo: (role) => canRead(role, 'trips'),
     listItems: async (cache) => {
-      // A check that syncs late can report a discrepancy on a load that has already left.
-      const loads = await cache.listRecords('loads', sql`WHERE status IN ('discrepancy', 'inTransit')`);
-      return loads
-        .filter(({ check }) => check?.result === 'discrepancy' && !check.acceptance)
-        .map((load) => ({ kind: 'discrepancy', id: `discrepancy-${load.id}`, load }));
+      const dockLoads = await cache.listRecords('loads', sql`WHERE status = 'discrepancy'`);
+      const loads = [
+        ...dockLoads.filter(({ check }) => !check?.acceptance),
+        ...(await listLoadsWithLateDiscrepancy.run(cache)),
+      ];
+      return loads.map((load) => ({ kind: 'discrepancy', id: `discrepancy-${load.id}`, load }));
+    },
+  },
+  {
+    isShownTo: (role) => canRead(role, 'trips'),
+    listItems: async (cache, params) => {
+      const conferences = await listDeliveryDiscrepancies.run(cache, params);
+      return conferences.map((conference) => ({
+        kind: 'deliveryDiscrepancy',
+        id: conference.id,
+        conference,
+      }));
     },
   },
   {
@@ -142,6 +157,7 @@ export const listAttentionItems = defineQuery(
     ...listBlockedTrips.collections,
     'loads',
     'loadCharges',
+    'conferences',
     'taxDocuments',
     'quotes',
     'vehicles',

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OutboxNotice } from '@/entities/outbox';
 import { useFormatter } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { useCompany, useCurrentUser, useToday } from '@/shared/session';
@@ -59,6 +60,7 @@ export function HomePage(): ReactNode {
         headline={t(`home.greeting.${dayPeriod}`, { name: name.split(' ')[0] })}
         subtitle={`${dateText.charAt(0).toUpperCase()}${dateText.slice(1)} · ${company.name}`}
       />
+      <OutboxNotice />
       <HistoryProgress />
       {canRead(role, 'financeEntries') && <ReceivablesSummary />}
       <CountTiles />

@@ -44,6 +44,7 @@ export const home = {
     emptyTitle: 'All clear',
     emptyHint: 'Nothing is waiting for you right now.',
     discrepancy: 'Discrepancy on {{reference}}',
+    deliveryDiscrepancy: '{{reference}} arrived with a discrepancy',
     volumes: '{{counted}} of {{expected}} volumes',
     holdsTrip: 'holds trip {{reference}}',
     onTrip: 'left on trip {{reference}}',

@@ -46,6 +46,7 @@ export const home: typeof english = {
     emptyTitle: 'Tudo em dia',
     emptyHint: 'Nada esperando por você agora.',
     discrepancy: 'Divergência na {{reference}}',
+    deliveryDiscrepancy: '{{reference}} chegou com divergência',
     volumes: '{{counted}} de {{expected}} volumes',
     holdsTrip: 'segura a viagem {{reference}}',
     onTrip: 'saiu na viagem {{reference}}',
