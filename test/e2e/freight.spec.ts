@@ -2,15 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { buildInvoiceKey } from '../support/testCompany';
 import { expect, test } from './support/AppDriver';
+import { signUp } from './support/onboarding';
 
 test('a new user creates a company and takes one freight from quote to paid', async ({ app, page }) => {
   await test.step('create an account and a company', async () => {
     await page.goto('/');
-    await app.press('Create an account');
-    await app.expectText('Create your account');
-    await app.fill('E-mail', `${randomUUID()}@eixo.test`);
-    await app.fill('Password', 'a-long-password');
-    await app.press('Create account');
+    await signUp(app, `${randomUUID()}@eixo.test`);
     await app.fill('Your name', 'Marina Alves');
     await app.fill('Company name', 'Serra Azul Cargas');
     await app.fill('Tax ID (CNPJ)', '11.222.333/0001-81');
