@@ -37,3 +37,22 @@ test('a month with only a reversal has a bar below the axis', async ({ app, page
   expect(reversalBar.y).toBeCloseTo(paymentBar.y + paymentBar.height);
   expect(reversalBar.height).toBeCloseTo(paymentBar.height);
 });
+
+test('a tapped point shows its day, and a period of one day still draws', async ({ app, page }) => {
+  const company = await TestCompany.create();
+  const today = getRelativeDate();
+  await company.add('trips', { status: 'started', startedDate: today });
+  await app.signIn(company.manager);
+  await app.open('/reports');
+  const chart = page.getByRole('img', { name: /^Trips per day/ });
+
+  await chart.click({ position: { x: 100, y: 60 } });
+  await expect(page.getByRole('button', { name: 'Trips started: 0' })).toBeVisible();
+
+  await app.press('Custom', 'tab');
+  await app.pickDate('From', today);
+  await app.pickDate('To', today);
+  await app.press('Show reports');
+  await expect(chart.locator('circle')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Trips started: 1' })).toBeVisible();
+});

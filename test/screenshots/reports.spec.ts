@@ -1,6 +1,6 @@
 import { captureScreens } from './captureScreens';
 
-captureScreens('reports', 'manager', async ({ app, texts: { reports, common }, capture }) => {
+captureScreens('reports', 'manager', async ({ app, demo, texts: { reports, common }, capture }) => {
   const scrollToTitle = (title: string) =>
     app.findText(title).evaluate((element) => element.scrollIntoView({ block: 'start' }));
 
@@ -15,6 +15,9 @@ captureScreens('reports', 'manager', async ({ app, texts: { reports, common }, c
   await capture('reports-vehicles');
   await scrollToTitle(reports.titles.customers);
   await capture('reports-customers');
+  await app.press(reports.seeAll.replace('{{rowCount}}', String(demo.records.customers.length)));
+  await capture('reports-ranking');
+  await app.press(common.actions.close);
   await app.press(reports.presets.month, 'tab');
   await capture('reports-one-month');
   await app.press(reports.presets.year, 'tab');

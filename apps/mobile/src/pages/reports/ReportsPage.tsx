@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getReports, HistoryNotice } from '@/entities/report';
@@ -31,14 +31,15 @@ export function ReportsPage(): ReactNode {
       <HistoryNotice />
       <QueryView query={reports}>
         {({ scope, months, days, vehicles, aging, customers, quotes }) => (
-          <>
+          // The key clears each chart's selection when the period changes.
+          <Fragment key={scope.startDate + scope.endDate}>
             <ResultCard months={months} scope={scope} />
             <TripsCard days={days} period={scope} />
             <VehicleCostCard vehicles={vehicles} scope={scope} />
             <AgingCard totals={aging} />
             <CustomerRevenueCard customers={customers} scope={scope} />
             <WinRateCard totals={quotes} period={scope} />
-          </>
+          </Fragment>
         )}
       </QueryView>
     </Screen>

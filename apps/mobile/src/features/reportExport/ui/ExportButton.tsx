@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@eixo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LedgerScope } from '@/entities/report';
+import { type LedgerScope, usePeriodText } from '@/entities/report';
 import { serializeCsv } from '@/shared/csv';
 import { useAction, useFeedback } from '@/shared/feedback';
 import { ChoiceSheet } from '@/shared/form';
@@ -19,6 +19,7 @@ export function ExportButton({ scope }: { scope: LedgerScope }): ReactNode {
   const { documents } = useServices();
   const { confirm } = useFeedback();
   const formatter = useFormatter();
+  const getPeriodText = usePeriodText();
   const locale = useLocale();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -48,7 +49,11 @@ export function ExportButton({ scope }: { scope: LedgerScope }): ReactNode {
       {isOpen && (
         <ChoiceSheet
           title={t('reports.export.title')}
-          choices={REPORT_NAMES.map((value) => ({ value, label: t(`reports.titles.${value}`) }))}
+          choices={REPORT_NAMES.map((value) => ({
+            value,
+            label: t(`reports.titles.${value}`),
+            description: value === 'aging' ? t('reports.aging.asOfToday') : getPeriodText(scope),
+          }))}
           value={null}
           onSelect={exportReport.run}
           onDismiss={() => setIsOpen(false)}
