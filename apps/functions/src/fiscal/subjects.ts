@@ -24,6 +24,11 @@ export async function findLatestDocument(
   return summary && transaction.get('taxDocuments', summary.id);
 }
 
+/** A load that has no price yet has a charge of 0. */
+async function findChargeCents(transaction: RecordTransaction, loadId: string): Promise<number | null> {
+  return (await transaction.find('loadCharges', loadId))?.amountCents || null;
+}
+
 /** Throws the first issuance problem. */
 export async function readTransportSubject(
   transaction: RecordTransaction,
@@ -34,12 +39,12 @@ export async function readTransportSubject(
   if (problem) throw problem;
   if (load.customerId === null) throw new DomainError('fiscal.customerMissing');
 
-  const [company, customer, charge] = await Promise.all([
+  const [company, customer, chargeCents] = await Promise.all([
     transaction.get('companies', load.companyId),
     transaction.get('customers', load.customerId),
-    transaction.find('loadCharges', loadId),
+    findChargeCents(transaction, loadId),
   ]);
-  return { kind: 'transport', company, load, customer, chargeCents: charge?.amountCents ?? null };
+  return { kind: 'transport', company, load, customer, chargeCents };
 }
 
 /** Throws the first manifest problem. */
@@ -86,7 +91,7 @@ async function readCarriedLoad(
   environment: FiscalEnvironment,
 ): Promise<ManifestSubject['loads'][number]> {
   const customer = load.customerId === null ? null : await transaction.get('customers', load.customerId);
-  const charge = await transaction.find('loadCharges', load.id);
+  const chargeCents = await findChargeCents(transaction, load.id);
   const document = await findLatestDocument(transaction, 'transport', load.id);
   const isUsable =
     document?.status === 'authorized' &&
@@ -95,7 +100,7 @@ async function readCarriedLoad(
   return {
     load,
     customer,
-    chargeCents: charge?.amountCents ?? null,
+    chargeCents,
     transportDocument: isUsable ? document : null,
   };
 }
