@@ -84,10 +84,13 @@ test('a new trip for a load takes its route and suggests the distance driven bef
   const load = await company.add('loads');
   await renderApp(await company.addUser('dispatcher'), `/trips/new?loadId=${load.id}`);
 
+  await pressButton('Vehicle');
+  await pressButton(/RKT4B27/);
   await pressButton('Use');
   await pressButton('Save trip');
 
   await screen.findByText('L-0900 is not checked');
+  expect(screen.getByText('Vehicle and stops are set')).toBeOnTheScreen();
   expect(screen.getByText(/^Route · 500\skm$/)).toBeOnTheScreen();
 });
 

@@ -72,9 +72,11 @@ export const TripCard = memoizeRow(function TripCard({
           {[formatReference('trips', trip.number), trip.vehiclePlate].filter(Boolean).join(' · ')}
         </Text>
       </Inline>
-      <Inline>
+      <Inline align="stretch">
         <Place label={t('trips.list.from')} place={origin?.place} align="left" />
-        <Icon name="arrow-forward" size={16} color="muted" />
+        <Column justify="center">
+          <Icon name="arrow-forward" size={16} color="muted" />
+        </Column>
         <Place label={t('trips.list.to')} place={laterStops.at(-1)?.place} align="right" />
       </Inline>
       <Inline gap="xs">

@@ -35,11 +35,11 @@ function defineVehicleQuery(
   isTrailer: boolean,
 ): LocalQuery<SearchParams, WithAvailability<Vehicle>[]> {
   return defineQuery(name, ['vehicles', 'trips'], async (cache, { search, limit }: SearchParams) => {
-    const vehicles = await cache.listRecords(
+    const matches = await cache.listRecords(
       'vehicles',
-      sql`WHERE archived = 0 AND (kind = 'trailer') = ${Number(isTrailer)} AND ${matchSearch(search)}
-        ORDER BY plate LIMIT ${limit}`,
+      sql`WHERE archived = 0 AND ${matchSearch(search)} ORDER BY plate`,
     );
+    const vehicles = matches.filter(({ kind }) => (kind === 'trailer') === isTrailer).slice(0, limit);
     return addAvailability(cache, vehicles, listTripVehicleIds);
   });
 }
