@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
+import { strFromU8, unzipSync } from 'fflate';
+
+import { adminAuth } from '../../dev/admin';
 import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
 import { TEST_PASSWORD, TestCompany } from '../support/testCompany';
 import { waitUntil } from '../support/waitUntil';
@@ -29,6 +33,14 @@ async function readInvitationCode(email: string): Promise<string> {
   return message?.text.match(/^\w{4}-\w{4}-\w{4}$/m)[0];
 }
 
+async function signUp(app: AppDriver, email: string): Promise<void> {
+  await app.press('Create an account');
+  await app.expectText('Create your account');
+  await app.fill('E-mail', email);
+  await app.page.locator('input[type=password]').last().fill(TEST_PASSWORD);
+  await app.press('Create account');
+}
+
 async function signOut(app: AppDriver): Promise<void> {
   await app.open('/settings');
   await app.press(/Sign out$/);
@@ -56,11 +68,7 @@ test('a manager invites three roles, who join from the e-mail and see only their
 
   for (const { role, email, tabs, forbiddenHref } of invitees) {
     await signOut(app);
-    await app.press('Create an account');
-    await app.expectText('Create your account');
-    await app.fill('E-mail', email);
-    await page.locator('input[type=password]').last().fill(TEST_PASSWORD);
-    await app.press('Create account');
+    await signUp(app, email);
     await app.press('Join with a code', 'tab');
     await app.fill('Your name', `Invited ${role}`);
     await app.fill('Invitation code', await waitUntil(() => readInvitationCode(email)));
@@ -101,4 +109,112 @@ test('a sole user deletes their own account', async ({ app }) => {
   await app.press('Erase for good');
 
   await app.expectText('Your account was deleted');
+});
+
+test('a manager revokes an invitation', async ({ app }) => {
+  const company = await TestCompany.create();
+  await app.signIn(company.manager);
+  await app.open('/company/users');
+  await app.press('Invite someone');
+  await app.fill('E-mail', 'ana@eixo.test');
+  await app.press('Role');
+  await app.press(/Checks loads/);
+  await app.press('Send invitation');
+  await app.expectText('Invitation code');
+  await app.press('Close');
+
+  await app.press(/ana@eixo.test/);
+  await app.press('Revoke');
+  await app.expectText('Revoke the invitation?');
+  await app.page
+    .getByRole('dialog', { name: 'Revoke the invitation?' })
+    .getByRole('button', { name: 'Revoke' })
+    .click();
+
+  await app.expectText('Invitation revoked');
+  expect(await company.list('invitations')).toMatchObject([{ status: 'revoked' }]);
+});
+
+test('a checker renames their profile', async ({ app }) => {
+  const company = await TestCompany.create();
+  const checker = await company.addUser('checker');
+  await app.signIn(checker);
+  await app.open('/settings');
+  await app.press(new RegExp(checker.email));
+  await app.fill('Your name', 'Ana Souza');
+
+  await app.press('Save');
+
+  await app.expectText(/^Saved$/);
+  await app.expectText('Ana Souza');
+});
+
+test("a checker's deletion request is shown as waiting", async ({ app }) => {
+  await app.signIn(await (await TestCompany.create()).addUser('checker'));
+  await app.open('/settings/deletion');
+  await app.press('Request data deletion');
+
+  await app.press('Send request');
+
+  await app.expectText('Waiting for a manager to confirm');
+});
+
+test('the chosen language survives a restart', async ({ app, page }) => {
+  await app.signIn((await TestCompany.create()).manager);
+  await app.open('/settings');
+  await app.press(/Language/);
+  await app.press(/Português/);
+  await app.expectText('Ajustes');
+
+  await page.reload();
+
+  await app.expectText('Dados da empresa');
+});
+
+test('saved default rates appear in Settings', async ({ app }) => {
+  await app.signIn((await TestCompany.create()).manager);
+  await app.open('/settings');
+  await app.press(/Default rates/);
+  await app.fill('Rate per km', '4,5');
+
+  await app.press('Save');
+
+  await app.expectText(/4\.50\/km/);
+});
+
+test("a manager anonymizes an archived customer's contact details", async ({ app }) => {
+  const company = await TestCompany.create();
+  const { id } = await company.add('customers', { archived: true, phone: '(19) 5555-0101' });
+  await app.signIn(company.manager);
+  await app.open(`/customers/${id}`);
+  await app.press('More actions');
+  await app.press(/Anonymize$/);
+
+  await app.press('Erase details');
+
+  await app.expectText('Contact details erased');
+  expect((await company.read('customers', id)).phone).toBe('');
+});
+
+test('the company export is shared as a zip file', async ({ app, page }) => {
+  const company = await TestCompany.create();
+  await app.signIn(company.manager);
+  await app.open('/company/export');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), app.press('Export')]);
+
+  const files = unzipSync(await readFile(await download.path()));
+  expect(JSON.parse(strFromU8(files['json/users.json']))).toEqual([company.manager]);
+});
+
+test('an account without a company deletes itself', async ({ app, page }) => {
+  const email = `${randomUUID()}@eixo.test`;
+  await page.goto('/');
+  await signUp(app, email);
+  await app.press('Delete account');
+
+  await app.press('Delete');
+
+  await app.expectText('Welcome back');
+  await expect(adminAuth.getUserByEmail(email)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });

@@ -35,7 +35,9 @@ captureScreens('account settings', 'manager', async ({ app, demo, texts, capture
   await app.press(new RegExp(team.settings.theme));
   await capture('settings-theme');
   await app.press(common.actions.close);
-  await capture('settings-end');
+  await app.press(new RegExp(`${common.actions.signOut}$`));
+  await capture('settings-sign-out');
+  await app.press(common.actions.close);
   await capture('company-details', '/company/details');
   await capture('company-rates', '/company/rates');
   await capture('company-terms', '/company/terms');

@@ -1,9 +1,9 @@
 import { signInSchema } from '@eixo/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sendPasswordReset } from '@/features/auth';
+import { BackToSignInButton, sendPasswordReset } from '@/features/auth';
 import { ActionError } from '@/shared/feedback';
 import { TextField, useSubmit, useZodForm } from '@/shared/form';
 import { useLocale } from '@/shared/i18n';
@@ -33,11 +33,7 @@ export function ResetPasswordPage(): ReactNode {
         <>
           <ActionError action={submit} />
           <Button label={t('auth.reset.submit')} isLoading={submit.isRunning} onPress={submit.run} />
-          <Button
-            label={t('auth.backToSignIn')}
-            variant="secondary"
-            onPress={() => router.dismissTo('/sign-in')}
-          />
+          <BackToSignInButton />
         </>
       }
     >

@@ -1,9 +1,8 @@
 import { signUpSchema } from '@eixo/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createAccount, PasswordField } from '@/features/auth';
+import { BackToSignInButton, createAccount, PasswordField } from '@/features/auth';
 import { ActionError } from '@/shared/feedback';
 import { TextField, useSubmit, useZodForm } from '@/shared/form';
 import { useServices } from '@/shared/services';
@@ -24,11 +23,7 @@ export function SignUpPage(): ReactNode {
         <>
           <ActionError action={submit} />
           <Button label={t('auth.signUp.submit')} isLoading={submit.isRunning} onPress={submit.run} />
-          <Button
-            label={t('auth.backToSignIn')}
-            variant="secondary"
-            onPress={() => router.dismissTo('/sign-in')}
-          />
+          <BackToSignInButton />
         </>
       }
     >

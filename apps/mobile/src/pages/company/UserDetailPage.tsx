@@ -16,7 +16,6 @@ import {
   Button,
   ButtonRow,
   Column,
-  EmptyState,
   Inline,
   Notice,
   Row,
@@ -29,23 +28,10 @@ export function UserDetailPage(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const members = useLocalQuery(listMembers, undefined);
+  const user = members.data && (members.data.find((member) => member.id === id) ?? null);
   return (
-    <RecordScreen title={t('team.member.title')} query={members}>
-      {(users) => {
-        const user = users.find((member) => member.id === id);
-        return user ? (
-          <UserDetail user={user} members={users} />
-        ) : (
-          <Screen title={t('team.member.title')}>
-            <EmptyState
-              icon="person-outline"
-              tone="neutral"
-              title={t('common.deletedUser')}
-              hint={t('common.states.notFoundHint')}
-            />
-          </Screen>
-        );
-      }}
+    <RecordScreen title={t('team.member.title')} query={{ ...members, data: user }}>
+      {(member) => members.data && <UserDetail user={member} members={members.data} />}
     </RecordScreen>
   );
 }
@@ -71,6 +57,20 @@ function UserDetail({ user, members }: { user: User; members: User[] }): ReactNo
       headerActions={
         <ActionMenu
           actions={[
+            // The bottom bar holds the confirmation while a request is open.
+            isDeletionRequested &&
+              user.active &&
+              !isProtected && {
+                label: t('team.member.deactivate'),
+                icon: 'lock-closed-outline',
+                onPress: deactivate.run,
+              },
+            isDeletionRequested &&
+              !user.active && {
+                label: t('team.member.reactivate'),
+                icon: 'lock-open-outline',
+                onPress: reactivate.run,
+              },
             !user.active &&
               !isDeletionRequested && {
                 label: t('team.deletion.erase'),

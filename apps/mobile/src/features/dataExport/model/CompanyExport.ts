@@ -3,11 +3,12 @@ import {
   COLLECTION_NAMES,
   COLLECTION_SCHEMAS,
   type CollectionName,
+  type Locale,
   type RecordOf,
 } from '@eixo/domain';
 import type { Bytes } from 'firebase/firestore';
-import { unparse } from 'papaparse';
 
+import { type CsvCell, serializeCsv, serializeCsvRows } from '@/shared/csv';
 import type { Workspace } from '@/shared/session';
 
 import { readRecordPages } from '../api/readRecordPages';
@@ -16,10 +17,9 @@ import { ZipArchive } from './ZipArchive';
 /** An archive is held in memory until it is shared. */
 const MAX_ARCHIVE_BYTES = 100_000_000;
 
-/** Makes spreadsheet programs read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\ufeff';
-
 export interface ExportOptions {
+  /** Decides the CSV delimiter and decimal separator. */
+  locale: Locale;
   /** Aborting rejects `run` before the next page is stored. */
   signal: AbortSignal;
   maxArchiveBytes?: number;
@@ -51,18 +51,20 @@ export class CompanyExport {
   }
 
   private async addCollection(collection: CollectionName): Promise<void> {
+    const { locale } = this.options;
     const columns = Object.keys(COLLECTION_SCHEMAS[collection].shape).filter((column) => column !== 'xml');
     const json = this.archive.openTextEntry(`json/${collection}.json`);
     const csv = this.archive.openTextEntry(`csv/${collection}.csv`);
     let separator = '';
 
     json.append('[');
-    csv.append(BYTE_ORDER_MARK + formatCsvLine(columns));
+    csv.append(serializeCsv([columns], locale));
     await this.readPages(collection, async (records) => {
       if (records.length === 0) return;
       const rows = records.map((record) => this.extractXml(record));
       json.append(`${separator}\n${rows.map((row) => JSON.stringify(row)).join(',\n')}`);
-      csv.append(rows.map((row) => formatCsvLine(columns.map((column) => row[column]))).join(''));
+      const csvRows = rows.map((row) => columns.map((column) => toCsvCell(row[column])));
+      csv.append(`\r\n${serializeCsvRows(csvRows, locale)}`);
       separator = ',';
     });
     json.append('\n]\n');
@@ -109,10 +111,8 @@ export class CompanyExport {
   }
 }
 
-/** Lists and nested objects become JSON text. */
-function formatCsvLine(values: unknown[]): string {
-  const cells = values.map((value) =>
-    value !== null && typeof value === 'object' ? JSON.stringify(value) : value,
-  );
-  return `${unparse([cells], { escapeFormulae: true })}\r\n`;
+/** Booleans, lists and nested objects become JSON text. */
+function toCsvCell(value: unknown): CsvCell {
+  if (value == null) return null;
+  return typeof value === 'string' || typeof value === 'number' ? value : JSON.stringify(value);
 }

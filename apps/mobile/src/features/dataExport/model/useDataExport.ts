@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type InlineAction, useFeedback, useInlineAction } from '@/shared/feedback';
+import { useLocale } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { useToday, useWorkspace } from '@/shared/session';
 
@@ -13,6 +14,7 @@ const INITIAL_STATUS = { recordCount: 0, progress: 0 };
 export function useDataExport(): { action: InlineAction; recordCount: number; progress: number } {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const locale = useLocale();
   const today = useToday();
   const { documents } = useServices();
   const { showMessage } = useFeedback();
@@ -24,6 +26,7 @@ export function useDataExport(): { action: InlineAction; recordCount: number; pr
     controllerRef.current = new AbortController();
     setStatus(INITIAL_STATUS);
     await new CompanyExport(workspace, {
+      locale,
       signal: controllerRef.current.signal,
       onProgress: setStatus,
       onArchive: (content, partNumber) =>

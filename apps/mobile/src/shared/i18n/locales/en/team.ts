@@ -106,7 +106,6 @@ export const team = {
     role: 'Role',
     send: 'Send invitation',
     title: 'Invitation',
-    pending: 'Pending',
     expired: 'Expired',
     validUntil: 'Valid until',
     resend: 'Send new code',

@@ -109,7 +109,6 @@ export const team: typeof english = {
     role: 'Função',
     send: 'Enviar convite',
     title: 'Convite',
-    pending: 'Pendente',
     expired: 'Expirado',
     validUntil: 'Válido até',
     resend: 'Enviar novo código',
