@@ -1,5 +1,5 @@
 import { formatAccessKey } from '@eixo/domain';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { buildInvoiceKey, getRelativeDate, TestCompany } from '../support/testCompany';
@@ -85,6 +85,20 @@ test('the list shows a lapsed quote as expired and has the server store that', a
 
   expect(await screen.findByRole('button', { name: /Q-0900/ })).toHaveTextContent(/Expired/);
   await waitUntil(async () => (await company.read('quotes', quote.id)).status === 'expired');
+});
+
+test('a quote is shared as a PDF while offline', async () => {
+  const { company, quote } = await createCompanyWithQuote();
+  const { connectivity, documents } = await renderApp(company.manager, `/quotes/${quote.id}`);
+  act(() => connectivity.setOnline(false));
+
+  await pressButton('Share PDF');
+
+  await waitFor(() =>
+    expect(documents.sharedFiles).toMatchObject([
+      { fileName: 'Q-0900.pdf', content: expect.stringContaining('3,070.00') },
+    ]),
+  );
 });
 
 test('a keystroke in the quote form renders only its field and the totals', async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MinimumFreightNotice } from '@/entities/minimumFreight';
 import { getCompanyCostPerKm } from '@/entities/report';
 import { useFormatter } from '@/shared/i18n';
-import { useLocalQuery, useToday } from '@/shared/session';
+import { useLocalQuery, useSyncStatus, useToday } from '@/shared/session';
 import { Badge, Divider, Inline, Text } from '@/shared/ui';
 
 /** The last line of a price card. It renders nothing until the company has costs and delivered km. */
@@ -13,7 +13,9 @@ export function MarginLine({ input }: { input: FreightInput }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatNumber } = useFormatter();
   const costPerKmCents = useLocalQuery(getCompanyCostPerKm, { today: useToday() }).data;
-  if (!costPerKmCents) return null;
+  // A cost from part of the history would give a wrong margin.
+  const isHistoryComplete = useSyncStatus((status) => status.isHistoryComplete);
+  if (!costPerKmCents || !isHistoryComplete) return null;
   const marginPct = calculateMarginPct(calculateFreight(input).totalCents, input.distanceKm, costPerKmCents);
   if (marginPct === null) return null;
 
