@@ -96,7 +96,7 @@ function planFleetCare(
 function addClosedTrip(builder: CompanyBuilder, registry: Registry, dayOffset: number): void {
   const lane = builder.pickItem(registry.lanes);
   const crew = getCyclicItem(registry.crews, builder.lastNumbers.trips);
-  const freights = Array.from({ length: builder.pickInteger(1, 3) }, () =>
+  const freights = Array.from({ length: builder.pickInteger(crew.aggregate ? 2 : 1, 3) }, () =>
     addFreight(builder, lane, dayOffset, builder.pickBoolean(0.3)),
   );
   if (builder.pickBoolean(0.3))

@@ -64,7 +64,7 @@ export function addOpenWork(builder: CompanyBuilder, { users, lanes, crews }: Re
   const unsettled = addTrip(builder, {
     lane: getLane(1),
     crew: aggregateCrew,
-    loads: [addBilledLoad(1, -3)],
+    loads: [addBilledLoad(1, -3), addBilledLoad(1, -3)],
     dayOffset: -3,
     status: 'closed',
   });

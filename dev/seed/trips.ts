@@ -17,7 +17,7 @@ export function addTrip(
   builder: CompanyBuilder,
   { lane, crew: { vehicle, driver, aggregate }, loads, dayOffset, status }: TripPlan,
 ): Trip {
-  const agreedFreightCents = aggregate ? Math.round((lane.distanceKm * 6.2 + 600) / 50) * 5_000 : 0;
+  const agreedFreightCents = aggregate ? Math.round((lane.distanceKm * 6.3 + 700) / 50) * 5_000 : 0;
   const trip = builder.add('trips', dayOffset, {
     number: builder.allocateNumber('trips'),
     status,

@@ -4,10 +4,9 @@ import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { adminAuth } from '../../dev/admin';
-import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
-import { TEST_PASSWORD, TestCompany } from '../support/testCompany';
-import { waitUntil } from '../support/waitUntil';
+import { TestCompany } from '../support/testCompany';
 import { type AppDriver, expect, test } from './support/AppDriver';
+import { inviteUser, joinCompany, signUp } from './support/onboarding';
 
 test('the session survives a restart', async ({ app, page }) => {
   await app.signIn((await TestCompany.create()).manager);
@@ -27,20 +26,6 @@ const INVITEES = [
   { role: 'Maintenance lead', tabs: ['Home', 'Fleet'], forbiddenHref: '/company/users' },
 ];
 
-async function readInvitationCode(email: string): Promise<string> {
-  const response = await fetch(`http://${LOOPBACK_HOST}:${PORTS.inbox}/email?headers.to=${email}`);
-  const [message] = await response.json();
-  return message?.text.match(/^\w{4}-\w{4}-\w{4}$/m)[0];
-}
-
-async function signUp(app: AppDriver, email: string): Promise<void> {
-  await app.press('Create an account');
-  await app.expectText('Create your account');
-  await app.fill('E-mail', email);
-  await app.page.locator('input[type=password]').last().fill(TEST_PASSWORD);
-  await app.press('Create account');
-}
-
 async function signOut(app: AppDriver): Promise<void> {
   await app.open('/settings');
   await app.press(/Sign out$/);
@@ -56,23 +41,11 @@ test('a manager invites three roles, who join from the e-mail and see only their
   await app.signIn((await TestCompany.create()).manager);
   await app.open('/settings');
   await app.press(/Users and roles/);
-  for (const { role, email } of invitees) {
-    await app.press('Invite someone');
-    await app.fill('E-mail', email);
-    await app.press('Role');
-    await page.getByRole('dialog', { name: 'Role' }).getByText(role, { exact: true }).click();
-    await app.press('Send invitation');
-    await app.expectText('Sent by e-mail. You can also share it.');
-    await app.press('Close');
-  }
+  for (const { role, email } of invitees) await inviteUser(app, email, role);
 
   for (const { role, email, tabs, forbiddenHref } of invitees) {
     await signOut(app);
-    await signUp(app, email);
-    await app.press('Join with a code', 'tab');
-    await app.fill('Your name', `Invited ${role}`);
-    await app.fill('Invitation code', await waitUntil(() => readInvitationCode(email)));
-    await app.press('Join company');
+    await joinCompany(app, email, `Invited ${role}`);
 
     await expect(page.getByTestId('tab-bar').getByRole('tab')).toContainText(tabs);
     await expect(page.getByTestId('tab-bar').getByRole('tab')).toHaveCount(tabs.length);

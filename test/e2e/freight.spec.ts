@@ -70,7 +70,7 @@ test('a new user creates a company and takes one freight from quote to paid', as
     await app.press('Assign to trip');
     await app.press('New trip');
     await app.press('Vehicle');
-    await app.press('Add vehicle');
+    await app.press('New vehicle');
     await app.fill('Plate', 'RKT4B27');
     await app.fill('Odometer', '50,000');
     await app.fill('Model', 'Volvo VM 290');

@@ -6,6 +6,9 @@ import { LIMITS } from './limits';
 // A schema's error message is an ErrorCode. Forms and callables translate it like a DomainError.
 const REQUIRED = 'common.required';
 
+// An empty picker holds `null`, whatever the type of its schema.
+z.config({ customError: (issue) => (issue.input == null ? REQUIRED : undefined) });
+
 /** Number inputs hold `null` while empty and `NaN` while their text is not a number. */
 const nonNegativeNumberSchema = z
   .number({ error: (issue) => (issue.input == null ? REQUIRED : 'common.notANumber') })
