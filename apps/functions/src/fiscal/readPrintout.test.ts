@@ -1,3 +1,12 @@
+import { attachFakeProtocol } from '../../../../test/fakes/fakeFiscalXml';
+import { createCompanyIdentity, createRootIdentity } from '../../../../test/fixtures/certificates';
+import {
+  buildManifestSubject,
+  buildTransportSubject,
+  COMPLETE_SETTINGS,
+  RECIPIENT,
+} from '../../../../test/fixtures/fiscalSubjects';
+import { buildSignedDocument } from '../gateways/fiscal/documents/buildSignedDocument';
 import { readPrintout } from './readPrintout';
 
 const TRANSPORT_XML = `<cteProc xmlns="http://www.portalfiscal.inf.br/cte"><CTe><infCte Id="CTe35270111222333000181570010000000011102030407">
@@ -47,4 +56,48 @@ test('taxes are read from whichever groups the XML has', () => {
 
 test('XML without an authorization is an error', () => {
   expect(() => readPrintout({ kind: 'transport', status: 'pending' }, '<CTe/>')).toThrow('no infCte');
+});
+
+describe('a document from the production gateway', () => {
+  const credentials = { ...createCompanyIdentity(createRootIdentity()), chainPem: '' };
+
+  function signAndRead(subject) {
+    const issuedAt = new Date('2027-01-11T12:00:00Z');
+    const identity = { environment: 'production', issuedAt, series: 1, number: 7, randomCode: '10203040' };
+    const signed = buildSignedDocument(subject, { ...identity, settings: COMPLETE_SETTINGS }, credentials);
+    const xml = attachFakeProtocol(subject.kind, signed.xml, {
+      ...signed,
+      protocol: '1',
+      authorizedAt: issuedAt,
+    });
+    return { ...signed, values: readPrintout({ kind: subject.kind, status: 'authorized' }, xml) };
+  }
+
+  test('a CT-e prints its key, recipient, invoices and billed total', () => {
+    const subject = buildTransportSubject();
+
+    const { accessKey, totalCents, values } = signAndRead(subject);
+
+    expect(values).toMatchObject({
+      accessKey,
+      number: '7',
+      qrCodeUrl: expect.stringContaining(`chCTe=${accessKey}&tpAmb=1`),
+      recipient: { taxId: RECIPIENT.taxId },
+      invoiceKeys: subject.load.invoiceKeys,
+      documentTotal: (totalCents / 100).toFixed(2),
+    });
+  });
+
+  test('an MDF-e prints its key, vehicle, driver and CT-e', () => {
+    const subject = buildManifestSubject();
+
+    const { accessKey, values } = signAndRead(subject);
+
+    expect(values).toMatchObject({
+      accessKey,
+      vehicles: [{ plate: subject.vehicle.plate, rntrc: COMPLETE_SETTINGS.rntrc }],
+      drivers: [{ taxId: subject.driver.taxId }],
+      documents: subject.loads.map(({ transportDocument }) => ({ accessKey: transportDocument.accessKey })),
+    });
+  });
 });
