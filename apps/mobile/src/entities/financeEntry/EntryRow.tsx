@@ -14,7 +14,7 @@ import { useFormatter } from '@/shared/i18n';
 import { useCompany, useToday } from '@/shared/session';
 import { Badge, Inline, memoizeRow, ProgressBar, Text, Touchable } from '@/shared/ui';
 
-import { getEntryDueBadge, getEntryStatusBadge } from './status';
+import { describeEntry, getEntryDueBadge, getEntryStatusBadge } from './status';
 
 /** The open balance, what was paid, or the amount that was cancelled or written off. */
 export function getEntryDisplayCents(entry: FinanceEntry): number {
@@ -38,7 +38,7 @@ function useEntrySubtitle(entry: FinanceEntry): string {
       const date = formatDayAndMonth(getBusinessDate(entry.reminderAt, timeZone));
       return t('finance.row.reminded', { date });
     }
-    return entry.description || t(`finance.categories.${entry.category}`);
+    return describeEntry(entry, t);
   }
   return [entry.reference, describeProgress()].filter(Boolean).join(' · ');
 }

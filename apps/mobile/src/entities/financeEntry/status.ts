@@ -33,3 +33,11 @@ export function getEntryDueBadge(entry: FinanceEntry, today: CalendarDate, t: TF
     ? { label: t('finance.row.dueToday'), tone: 'warning' }
     : { label: t('finance.row.daysLate', { count: countDaysBetween(entry.dueDate, today) }), tone: 'danger' };
 }
+
+/** A trip's advance and balance share a category, so they are named by their source. */
+export function describeEntry({ description, source, category }: FinanceEntry, t: TFunction): string {
+  if (description) return description;
+  return source === 'advance' || source === 'settlement'
+    ? t(`finance.sources.${source}`)
+    : t(`finance.categories.${category}`);
+}

@@ -15,7 +15,7 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { listOpenPartyEntries, useSuggestedCents } from '@/entities/financeEntry';
+import { describeEntry, listOpenPartyEntries, useSuggestedCents } from '@/entities/financeEntry';
 import { PaymentFields, useOverpaymentGuard } from '@/features/payments';
 import { useFeedback } from '@/shared/feedback';
 import { leaveSavedForm, useSubmit, useZodForm } from '@/shared/form';
@@ -161,10 +161,7 @@ function SelectableEntry({ entry, shareCents, onToggle }: SelectableEntryProps):
             color={isSelected ? 'primary' : 'muted'}
           />
         }
-        title={
-          [entry.reference, entry.description].filter(Boolean).join(' · ') ||
-          t(`finance.categories.${entry.category}`)
-        }
+        title={[entry.reference, describeEntry(entry, t)].filter(Boolean).join(' · ')}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={
           <Text variant="detail" weight="semibold" tabular>
