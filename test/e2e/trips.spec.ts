@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { adminFirestore } from '../../dev/admin';
+import { setGatewayReply } from '../fakes/gatewayReplies';
 import { TestCompany } from '../support/testCompany';
 import { expect, test } from './support/AppDriver';
 
@@ -58,7 +60,11 @@ test('a dispatcher builds a three-stop, two-load trip with an aggregate, drags a
   await app.press('Add 2 loads');
   await app.expectText('2 loads cleared');
 
+  await setGatewayReply(adminFirestore, company.id, 'ciot', 'loseReply');
   await app.press('Request CIOT');
+  await app.expectText('The payment institution did not answer.');
+  await setGatewayReply(adminFirestore, company.id, 'ciot', 'grant');
+  await app.press('Retry');
   await app.expectText('CIOT is recorded');
   await app.press('Start trip');
   await app.expectText('Start T-0001?');

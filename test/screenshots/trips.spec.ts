@@ -20,6 +20,8 @@ captureScreens('trips', 'manager', async ({ app, demo, texts: { common, trips },
   await captureSheet('trip-add-loads');
   await app.findText(trips.fields.advance).scrollIntoViewIfNeeded();
   await capture('trip-details');
+  await app.press(`${trips.checklist.fixes.open}: ${trips.checklist.manifestMissing}`);
+  await capture('trip-manifest');
   await app.press(common.actions.more);
   await app.press(trips.ciot.enter);
   await captureSheet('trip-ciot');
@@ -41,6 +43,7 @@ captureScreens('trips', 'manager', async ({ app, demo, texts: { common, trips },
   await capture('trip-edit', `/trips/${blocked.id}/edit`);
   await capture('trip-form', `/trips/new?loadId=${demo.examples.loads.ready.id}`);
   await app.press(trips.fields.vehicle);
+  await app.page.getByRole('dialog').getByText(started.vehiclePlate).waitFor();
   await captureSheet('trip-vehicle-picker');
   await app.press(trips.fields.crossedStates);
   await captureSheet('trip-states');
@@ -59,6 +62,7 @@ captureScreens('trips empty', 'emptyCompany', async ({ app, texts: { trips }, ca
   await app.open('/trips/new');
   await app.press(trips.save);
   await app.expectText(trips.checklist.vehicleMissing);
+  await app.findText(trips.saved).waitFor({ state: 'hidden' });
   await capture('trip-empty');
   await app.press(trips.route.addStop);
   await capture('trip-first-stop');
