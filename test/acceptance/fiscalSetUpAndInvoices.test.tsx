@@ -90,7 +90,8 @@ test('a certificate is saved once its password is corrected', async () => {
 test('switching to production asks first', async () => {
   const company = await TestCompany.create();
   await renderApp(company.manager, '/company/fiscal/numbering');
-  await fillField('Next CT-e', '1501');
+  await fillField('CT-e starts at', '1501');
+  await screen.findByText('Next number: 1501');
   await pressButton('Environment: Test environment');
   await pressButton(/^Production/);
   await pressButton('Save');

@@ -1,5 +1,6 @@
 import { adminFirestore } from '../../dev/admin';
 import {
+  buildAesPkcs12File,
   buildPkcs12File,
   CERTIFICATE_PASSWORD,
   createCompanyIdentity,
@@ -65,6 +66,16 @@ describe('uploadFiscalCertificate', () => {
 
     expect(certificate).toMatchObject({ holderName: 'SERRA AZUL CARGAS LTDA', taxId: '11222333000181' });
     expect((Date.parse(String(certificate?.expiresAt)) - Date.now()) / 86_400_000).toBeCloseTo(365, 1);
+  });
+
+  test('opens an AES file whose password has accents', async () => {
+    const company = await TestCompany.create();
+    const password = 'caminhão';
+    const fileBase64 = buildAesPkcs12File(createCompanyIdentity(root), password).toString('base64');
+
+    await callFunctionAs(company.manager, 'uploadFiscalCertificate', { fileBase64, password });
+
+    expect((await company.read('fiscalSettings', company.id)).certificate?.taxId).toBe('11222333000181');
   });
 
   test('stores only ciphertext', async () => {

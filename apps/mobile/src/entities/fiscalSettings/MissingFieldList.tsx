@@ -1,4 +1,4 @@
-import { FISCAL_SETTING_SECTIONS, type FiscalSettingName, type MissingField } from '@eixo/domain';
+import type { MissingField } from '@eixo/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,17 +7,7 @@ import { canOpenRoute } from '@/shared/navigation';
 import { useCurrentUser } from '@/shared/session';
 import { Icon, Row, RowGroup } from '@/shared/ui';
 
-/** These are obtained with an action on the record's detail screen, not typed into its form. */
-const DETAIL_SCREEN_FIELDS: MissingField['field'][] = ['transportDocument', 'ciot', 'loads'];
-
-function getFieldPath({ collection, id, field }: MissingField): string {
-  if (collection === 'companies') return '/company/details';
-  if (collection === 'fiscalSettings')
-    return `/company/fiscal/${FISCAL_SETTING_SECTIONS[field as FiscalSettingName]}`;
-  if (DETAIL_SCREEN_FIELDS.includes(field)) return `/${collection}/${id}`;
-  const isInFiscalSection = /^(sender|recipient|productCode)/.test(field);
-  return `/${collection}/${id}/edit${isInFiscalSection ? '?section=fiscal' : ''}`;
-}
+import { getFieldPath } from './getFieldPath';
 
 interface MissingFieldListProps {
   fields: MissingField[];

@@ -1,3 +1,5 @@
+import { X509Certificate } from 'node:crypto';
+
 import { DomainError, type FiscalSettings } from '@eixo/domain';
 import forge from 'node-forge';
 
@@ -34,12 +36,13 @@ export function readCertificateFile(fileBase64: string, password: string): Certi
 
   const taxId = findCnpj(certificate);
   if (!taxId) throw new DomainError('sefaz.certificateWithoutCnpj');
-  const commonName: string = certificate.subject.getField('CN')?.value ?? '';
+  const certificatePem = forge.pki.certificateToPem(certificate);
+  const commonName = String(new X509Certificate(certificatePem).toLegacyObject().subject.CN ?? '');
   const chain = certificates.filter((other) => other !== certificate);
   return {
     credentials: {
       privateKeyPem: forge.pki.privateKeyToPem(privateKey),
-      certificatePem: forge.pki.certificateToPem(certificate),
+      certificatePem,
       chainPem: chain.map((other) => forge.pki.certificateToPem(other)).join(''),
     },
     details: {
@@ -53,12 +56,29 @@ export function readCertificateFile(fileBase64: string, password: string): Certi
 
 function openPkcs12(fileBase64: string, password: string): forge.pkcs12.Pkcs12Pfx {
   try {
-    return forge.pkcs12.pkcs12FromAsn1(forge.asn1.fromDer(forge.util.decode64(fileBase64)), password);
+    return decryptPkcs12(forge.asn1.fromDer(forge.util.decode64(fileBase64)), password);
   } catch (error) {
-    // node-forge has no error codes.
-    const isWrongPassword = /password/i.test((error as Error).message);
-    throw new DomainError(isWrongPassword ? 'sefaz.wrongCertificatePassword' : 'sefaz.invalidCertificate');
+    throw new DomainError(
+      isWrongPassword(error) ? 'sefaz.wrongCertificatePassword' : 'sefaz.invalidCertificate',
+    );
   }
+}
+
+function decryptPkcs12(file: forge.asn1.Asn1, password: string): forge.pkcs12.Pkcs12Pfx {
+  try {
+    return forge.pkcs12.pkcs12FromAsn1(file, password);
+  } catch (error) {
+    if (isWrongPassword(error)) throw error;
+    // An AES file takes the password as UTF-16 for its MAC and as UTF-8 for its content, but node-forge uses one
+    // string for both. The MAC has passed, so an accented password is retried as UTF-8 without it.
+    const fileWithoutMac = { ...file, value: (file.value as forge.asn1.Asn1[]).slice(0, 2) };
+    return forge.pkcs12.pkcs12FromAsn1(fileWithoutMac, forge.util.encodeUtf8(password));
+  }
+}
+
+/** node-forge has no error codes. */
+function isWrongPassword(error: unknown): boolean {
+  return /MAC could not be verified/.test((error as Error).message);
 }
 
 function findCnpj(certificate: forge.pki.Certificate): string | undefined {

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/entities/address';
-import { FieldRow, NumberField, SelectField, TextField } from '@/shared/form';
+import { FieldRow, SelectField, TextField } from '@/shared/form';
 import { Notice, Section } from '@/shared/ui';
 
+import { SeriesFields } from './SeriesFields';
 import { type SettingsFieldsProps, useFieldProps } from './useFieldProps';
 
 export function RegistrationFields({ control }: SettingsFieldsProps): ReactNode {
@@ -38,14 +39,8 @@ export function NumberingFields({ control }: SettingsFieldsProps): ReactNode {
           description: t(`sefaz.environmentHints.${value}`),
         }))}
       />
-      <FieldRow>
-        <NumberField {...bindField('transportSeries')} kind="integer" />
-        <NumberField {...bindField('transportFirstNumber')} kind="integer" />
-      </FieldRow>
-      <FieldRow>
-        <NumberField {...bindField('manifestSeries')} kind="integer" />
-        <NumberField {...bindField('manifestFirstNumber')} kind="integer" />
-      </FieldRow>
+      <SeriesFields control={control} kind="transport" />
+      <SeriesFields control={control} kind="manifest" />
       <Notice tone="neutral" message={t('sefaz.numbering.hint')} />
     </>
   );

@@ -125,7 +125,7 @@ function PayerPicker({ draft, onChangePayer }: LoadDraftCardProps): ReactNode {
       {newCustomer && (
         <SwitchRow
           label={t('invoices.createCustomer')}
-          hint={`${newCustomer.name} · ${formatTaxId(newCustomer.taxId)}`}
+          hint={`${newCustomer.name}\n${formatTaxId(newCustomer.taxId)}`}
           value={draft.createsCustomer}
           onChange={(createsCustomer) => onChangePayer({ createsCustomer })}
         />

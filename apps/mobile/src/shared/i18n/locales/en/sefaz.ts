@@ -58,9 +58,9 @@ export const sefaz = {
     cbsPct: 'CBS',
     environment: 'Environment',
     transportSeries: 'CT-e series',
-    transportFirstNumber: 'Next CT-e',
+    transportFirstNumber: 'CT-e starts at',
     manifestSeries: 'MDF-e series',
-    manifestFirstNumber: 'Next MDF-e',
+    manifestFirstNumber: 'MDF-e starts at',
     insurerName: 'Insurer',
     insurerTaxId: 'Insurer’s CNPJ',
     policyNumber: 'Policy number',
@@ -86,6 +86,7 @@ export const sefaz = {
   },
   numbering: {
     hint: 'Coming from another system? Enter the number after the last one you issued. Eixo counts on from there and never repeats a number.',
+    nextNumber: 'Next number: {{number}}',
     productionTitle: 'Switch to production?',
     productionMessage:
       'Every CT-e and MDF-e issued from now on is legally binding, and each CT-e bills its customer.',

@@ -2,7 +2,7 @@ import type { invoices as english } from '../en/invoices';
 
 export const invoices: typeof english = {
   title: 'Importar notas',
-  emptyTitle: 'Preencha a carga com o XML da NF-e',
+  emptyTitle: 'Preencha a carga pelo XML',
   emptyHint:
     'Escolha os arquivos XML que o cliente enviou. Chaves, endereços, valor, peso e volumes são preenchidos, e você confere antes de salvar.',
   chooseFiles: 'Escolher arquivos XML',

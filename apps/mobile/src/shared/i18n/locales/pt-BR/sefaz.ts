@@ -28,10 +28,10 @@ export const sefaz: typeof english = {
     contact: 'Responsável técnico',
   },
   sectionHints: {
-    certificate: 'Assina todos os documentos',
+    certificate: 'Assina os documentos',
     registration: 'Razão social, IE, RNTRC e endereço',
     taxes: 'ICMS, IBS e CBS',
-    insurance: 'Informado em todo MDF-e',
+    insurance: 'Exigido no MDF-e',
     numbering: 'Séries e próximos números',
     contact: 'Só se o seu estado exigir',
   },
@@ -60,9 +60,9 @@ export const sefaz: typeof english = {
     cbsPct: 'CBS',
     environment: 'Ambiente',
     transportSeries: 'Série do CT-e',
-    transportFirstNumber: 'Próximo CT-e',
+    transportFirstNumber: 'CT-e começa em',
     manifestSeries: 'Série do MDF-e',
-    manifestFirstNumber: 'Próximo MDF-e',
+    manifestFirstNumber: 'MDF-e começa em',
     insurerName: 'Seguradora',
     insurerTaxId: 'CNPJ da seguradora',
     policyNumber: 'Número da apólice',
@@ -88,6 +88,7 @@ export const sefaz: typeof english = {
   },
   numbering: {
     hint: 'Veio de outro sistema? Informe o número seguinte ao último emitido. O Eixo continua a partir dele e nunca repete um número.',
+    nextNumber: 'Próximo número: {{number}}',
     productionTitle: 'Mudar para produção?',
     productionMessage:
       'Todo CT-e e MDF-e emitido a partir de agora tem validade jurídica, e cada CT-e gera cobrança ao cliente.',
