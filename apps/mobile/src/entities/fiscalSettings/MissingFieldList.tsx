@@ -9,14 +9,8 @@ import { Icon, Row, RowGroup } from '@/shared/ui';
 
 import { getFieldPath } from './getFieldPath';
 
-interface MissingFieldListProps {
-  fields: MissingField[];
-  /** Called before a link opens, such as to dismiss the sheet that holds the list. */
-  onNavigate?(): void;
-}
-
 /** What a tax document lacks, each with a link to the form that has the field. */
-export function MissingFieldList({ fields, onNavigate }: MissingFieldListProps): ReactNode {
+export function MissingFieldList({ fields }: { fields: MissingField[] }): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   return (
@@ -25,17 +19,13 @@ export function MissingFieldList({ fields, onNavigate }: MissingFieldListProps):
         const { collection, id, field, recordName } = missingField;
         const path = getFieldPath(missingField);
         const canOpen = canOpenRoute(role, path);
-        const openForm = (): void => {
-          onNavigate?.();
-          router.push(path);
-        };
         return (
           <Row
             key={`${collection}/${id}/${field}`}
             leading={<Icon name="alert-circle" size={20} color="warning" />}
             title={t(`sefaz.missingFields.${field}`)}
             subtitle={canOpen ? recordName : t('sefaz.askManager', { recordName })}
-            onPress={canOpen ? openForm : undefined}
+            onPress={canOpen ? () => router.push(path) : undefined}
           />
         );
       })}
