@@ -5,15 +5,14 @@ import { setGatewayReply } from '../fakes/gatewayReplies';
 import { TestCompany } from '../support/testCompany';
 import { expect, test } from './support/AppDriver';
 
-async function dragStop(page: Page, place: string, targetPlace: string): Promise<void> {
-  const handle = page.getByLabel(`Reorder ${place}`);
-  await handle.hover();
-  const source = await handle.boundingBox();
-  const target = await page.getByLabel(`Reorder ${targetPlace}`).boundingBox();
+/** Drags the stop at `place` onto the earlier one at `targetPlace`, and drops it once that one has made room. */
+async function dragStopUp(page: Page, place: string, targetPlace: string): Promise<void> {
+  const targetHandle = page.getByLabel(`Reorder ${targetPlace}`);
+  await page.getByLabel(`Reorder ${place}`).hover();
+  const { x, y, width, height } = await targetHandle.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(source.x + source.width / 2, target.y + target.height / 4, { steps: 20 });
-  // The list finds the drop position in an animation frame.
-  await page.waitForTimeout(300);
+  await page.mouse.move(x + width / 2, y + height / 4, { steps: 20 });
+  await expect.poll(async () => (await targetHandle.boundingBox()).y).toBeGreaterThan(y + height / 2);
   await page.mouse.up();
 }
 
@@ -45,7 +44,9 @@ test('a dispatcher builds a three-stop, two-load trip with an aggregate, drags a
   await app.fill('Distance', '286');
   await app.press('Save stop');
   await app.expectText('Stop saved');
-  await dragStop(page, 'Registro, SP', 'Curitiba, PR');
+  // The list measures a new row after it appears, and cannot drag the row before that.
+  await expect(app.findText('Stop saved')).toBeHidden();
+  await dragStopUp(page, 'Registro, SP', 'Curitiba, PR');
   await app.expectText('2 legs to review');
   await app.press('Review: 2 legs to review');
   await app.press('Save stop');
