@@ -7,7 +7,7 @@ export interface TripResult {
   revenueCents: number;
   costs: { category: FinanceCategory; amountCents: number }[];
   resultCents: number;
-  /** Loads that have no charge, and so add nothing to `revenueCents`. */
+  /** Loads whose charge is 0 or absent, and so add nothing to `revenueCents`. */
   unpricedLoadCount: number;
 }
 
@@ -35,6 +35,6 @@ export function calculateTripResult(
     revenueCents,
     costs,
     resultCents: revenueCents - sumAmountCents(costs),
-    unpricedLoadCount: trip.loadIds.length - charges.length,
+    unpricedLoadCount: trip.loadIds.length - charges.filter(({ amountCents }) => amountCents > 0).length,
   };
 }

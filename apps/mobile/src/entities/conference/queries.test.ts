@@ -41,6 +41,22 @@ test('the delivery queue lists loads on the road until they have a delivery chec
   expect(getIds(loads)).toEqual(['waiting']);
 });
 
+test('a load that was refused and loaded again returns to the delivery queue', async () => {
+  const cache = await createTestCache({
+    loads: [buildLoad('load', ON_ROAD)],
+    conferences: [
+      buildConference('refusal', {
+        loadId: 'load',
+        stage: 'delivery',
+        checkedAt: '2027-01-05T12:00:00.000Z',
+      }),
+      buildConference('reloading', { loadId: 'load', checkedAt: '2027-01-08T12:00:00.000Z' }),
+    ],
+  });
+  const loads = await listLoadsToCheck.run(cache, { ...PAGE, stage: 'delivery', excludedIds: [] });
+  expect(getIds(loads)).toEqual(['load']);
+});
+
 test('recent checks are searched by customer, newest first', async () => {
   const cache = await createTestCache({
     conferences: [

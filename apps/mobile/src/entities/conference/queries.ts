@@ -20,12 +20,15 @@ interface QueueParams {
   excludedIds: string[];
 }
 
+/** A delivery check that precedes a loading check belongs to an earlier trip, on which the load was refused. */
 function matchQueuedLoads({ stage, excludedIds }: QueueParams): Sql {
   const isWaiting =
     stage === 'loading'
       ? sql`status = 'awaitingCheck'`
       : sql`trip_status IN ('started', 'delivered') AND NOT EXISTS (
-          SELECT 1 FROM conferences WHERE load_id = loads.id AND stage = 'delivery')`;
+          SELECT 1 FROM conferences AS delivery WHERE load_id = loads.id AND stage = 'delivery'
+            AND NOT EXISTS (SELECT 1 FROM conferences AS later WHERE later.load_id = loads.id
+              AND later.checked_at > delivery.checked_at AND later.stage = 'loading'))`;
   return sql`${isWaiting} AND id NOT IN ${excludedIds.slice(0, MAX_EXCLUDED_ID_COUNT)}`;
 }
 

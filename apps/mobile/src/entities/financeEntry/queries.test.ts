@@ -111,7 +111,10 @@ describe('a trip’s result', () => {
       trips: [
         buildRecord('trips', 'company', { id: 'trip', loadIds: ['priced', 'unpriced'], ...tripOverrides }),
       ],
-      loadCharges: [buildRecord('loadCharges', 'company', { id: 'priced', amountCents: 700_000 })],
+      loadCharges: [
+        buildRecord('loadCharges', 'company', { id: 'priced', amountCents: 700_000 }),
+        buildRecord('loadCharges', 'company', { id: 'unpriced', amountCents: 0 }),
+      ],
       financeEntries,
     });
     return getTripResult.run(cache, 'trip');
