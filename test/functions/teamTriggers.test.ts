@@ -142,6 +142,21 @@ describe('display names', () => {
     expect(await company.list('financeEntries')).toMatchObject([{ partyName: 'Paulo T.' }]);
   });
 
+  test("an aggregate's name reaches a closed trip until it is settled", async () => {
+    const { id: aggregateId, name: aggregateName } = await company.add('aggregates');
+    const closedTrip = { aggregateId, aggregateName, status: 'closed' } as const;
+    const unsettledTrip = await company.add('trips', closedTrip);
+    const settledTrip = await company.add('trips', { ...closedTrip, settledAt: '2027-01-04T12:00:00.000Z' });
+
+    await deliverEvent(
+      'copyAggregateName',
+      await updateRecord('aggregates', aggregateId, { name: 'Paulo T.' }),
+    );
+
+    expect((await company.read('trips', unsettledTrip.id)).aggregateName).toBe('Paulo T.');
+    expect((await company.read('trips', settledTrip.id)).aggregateName).toBe(aggregateName);
+  });
+
   test('a late event writes the current name', async () => {
     const { id: driverId } = await company.add('drivers');
     await company.add('trips', { driverId });

@@ -54,10 +54,7 @@ async function copyName<Source extends CollectionName, Target extends Collection
   while (cursorId);
 }
 
-function selectOpenTrips(
-  field: 'vehicleId' | 'driverId' | 'aggregateId',
-  id: string,
-): (query: Query) => Query {
+function selectOpenTrips(field: 'vehicleId' | 'driverId', id: string): (query: Query) => Query {
   return (query) => query.where(field, '==', id).where('status', 'in', OPEN_TRIP_STATUSES);
 }
 
@@ -150,7 +147,8 @@ export const copyAggregateName = defineRecordTrigger(
     if (before?.name === after.name) return;
     await copyName(dependencies, 'aggregates', after, {
       collection: 'trips',
-      selectRecords: selectOpenTrips('aggregateId', after.id),
+      // A closed trip is included until it is settled, since its payable and receipt take the name from it.
+      selectRecords: (query) => query.where('aggregateId', '==', after.id).where('settledAt', '==', null),
       getFields: ({ name }) => ({ aggregateName: name }),
     });
     await copyName(dependencies, 'aggregates', after, {
