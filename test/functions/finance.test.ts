@@ -65,6 +65,13 @@ describe('recordTransfer', () => {
     expect(sumAmountCents(await company.list('payments'))).toBe(150_000);
   });
 
+  test('a payment date after today is refused', async () => {
+    const request = { ...buildTransfer(await addEntries(1), 100), paymentDate: getRelativeDate(2) };
+    await expect(callAsManager('recordTransfer', request)).rejects.toMatchObject({
+      code: 'finance.futurePaymentDate',
+    });
+  });
+
   test('an entry that is listed twice counts once', async () => {
     const [entry] = await addEntries(1);
     await expect(

@@ -8,7 +8,7 @@ import { recordOutcome } from './recordOutcome';
 import { countAttempt, getEarliestAttemptTime, listRecentQueries } from './retryPolicy';
 
 /** Leaves time for a cold start and two transactions within the app's request timeout of 15 seconds. */
-export const CALLABLE_AUTHORITY_TIMEOUT_MS = 7_000;
+const CALLABLE_AUTHORITY_TIMEOUT_MS = 7_000;
 
 type AttemptStart =
   | { status: 'started'; attempt: Attempt }

@@ -1,5 +1,7 @@
 import {
   DomainError,
+  getNextDocumentNumber,
+  getSeriesCounterId,
   getTaxDocumentSubjectId,
   isLiveTaxDocument,
   type IssueTaxDocumentRequest,
@@ -102,9 +104,9 @@ async function allocateDocumentNumber(
   kind: TaxDocumentKind,
   { environment, series, firstNumber }: Numbering,
 ): Promise<number> {
-  const counterId = `${transaction.actor.companyId}_${kind}_${environment}_${series}`;
+  const counterId = getSeriesCounterId(transaction.actor.companyId, kind, { environment, series });
   const counter = await transaction.find('counters', counterId);
-  const lastNumber = Math.max((counter?.lastNumber ?? 0) + 1, firstNumber);
+  const lastNumber = getNextDocumentNumber(counter?.lastNumber ?? 0, firstNumber);
   await transaction.upsert('counters', counterId, { lastNumber });
   return lastNumber;
 }

@@ -18,7 +18,7 @@ export function retryTaxDocuments(dependencies: Dependencies): ScheduleFunction 
 }
 
 /** Retries the issuances, cancellations and closings that are due, longest overdue first. */
-export async function retryDueRequests(dependencies: Dependencies): Promise<void> {
+async function retryDueRequests(dependencies: Dependencies): Promise<void> {
   const { docs } = await dependencies.firestore
     .collection('taxDocumentContents')
     .where('request.nextAttemptAt', '<=', dependencies.clock.now().toISOString())

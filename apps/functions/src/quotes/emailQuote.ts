@@ -1,10 +1,4 @@
-import {
-  assertQuoteOpen,
-  emailQuoteRequestSchema,
-  PERMISSIONS,
-  readQuoteDate,
-  renderQuoteDocument,
-} from '@eixo/domain';
+import { assertQuoteOpen, emailQuoteRequestSchema, PERMISSIONS, renderQuoteDocument } from '@eixo/domain';
 
 import { defineMemberCallable } from '../core/callable';
 import { sendCompanyMailOnce } from '../core/sendCompanyMailOnce';
@@ -15,7 +9,7 @@ export const emailQuote = defineMemberCallable(
   async (context, { messageId, quoteId, to, locale }) => {
     const { quote, company } = await context.runTransaction(async (transaction) => {
       const quote = await transaction.get('quotes', quoteId);
-      assertQuoteOpen(quote, await readQuoteDate(transaction));
+      assertQuoteOpen(quote, await transaction.getToday());
       return { quote, company: await transaction.get('companies', quote.companyId) };
     });
 

@@ -1,4 +1,4 @@
-import { OPEN_QUOTE_STATUSES, PERMISSIONS, readQuoteDate } from '@eixo/domain';
+import { OPEN_QUOTE_STATUSES, PERMISSIONS } from '@eixo/domain';
 import * as z from 'zod';
 
 import { defineMemberCallable } from '../core/callable';
@@ -21,7 +21,7 @@ export const expireQuotes = defineMemberCallable(
 );
 
 async function expireBatch(transaction: ServerTransaction): Promise<number> {
-  const today = await readQuoteDate(transaction);
+  const today = await transaction.getToday();
   const quotes = await transaction.query('quotes', (query) =>
     query.where('status', 'in', OPEN_QUOTE_STATUSES).where('validUntil', '<', today).limit(BATCH_SIZE),
   );

@@ -4,6 +4,7 @@ import {
   type DeleteRecordRequest,
   deleteRecordRequestSchema,
   DomainError,
+  getPlateReservationId,
   ROLES,
 } from '@eixo/domain';
 
@@ -71,8 +72,10 @@ async function deleteDependents(
   if (collection === 'aggregates') await transaction.delete('aggregateBankAccounts', id);
   if (collection !== 'vehicles') return;
 
-  const { companyId, plateKey } = await transaction.get('vehicles', id);
-  await transaction.upsert('plateReservations', `${companyId}_${plateKey}`, { vehicleId: null });
+  const { plateKey } = await transaction.get('vehicles', id);
+  await transaction.upsert('plateReservations', getPlateReservationId(transaction, plateKey), {
+    vehicleId: null,
+  });
   for (const plan of await transaction.query('maintenancePlans', (query) =>
     query.where('vehicleId', '==', id),
   )) {

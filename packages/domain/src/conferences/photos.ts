@@ -8,7 +8,7 @@ const PHOTO_PATH_PREFIX = 'photos/';
 /** The bytes FF D8 FF, with which every JPEG starts. */
 const JPEG_BASE64_PREFIX = '/9j/';
 
-export const MAX_PHOTO_BASE64_LENGTH = (LIMITS.photoBytes / 3) * 4;
+const MAX_PHOTO_BASE64_LENGTH = (LIMITS.photoBytes / 3) * 4;
 
 export const uploadPhotoRequestSchema = z.object({
   id: idSchema,

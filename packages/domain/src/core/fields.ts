@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { hasTaxIdFormat, normalizeIdentifier } from './identifiers';
 import { LIMITS } from './limits';
+import { LOCALES } from './text';
 
 // A schema's error message is an ErrorCode. Forms and callables translate it like a DomainError.
 const REQUIRED = 'common.required';
@@ -25,6 +26,9 @@ export const calendarDateSchema = z.iso.date(REQUIRED);
 export const shortTextSchema = z.string(REQUIRED).trim().max(LIMITS.nameLength, 'common.nameTooLong');
 export const nameSchema = shortTextSchema.min(1, REQUIRED);
 export const noteSchema = z.string().trim().max(LIMITS.noteLength, 'common.noteTooLong');
+export const requiredNoteSchema = noteSchema.min(1, REQUIRED);
+
+export const localeSchema = z.enum(LOCALES);
 
 export const quantitySchema = nonNegativeNumberSchema.max(LIMITS.quantity, 'common.numberTooLarge');
 export const countSchema = quantitySchema.int('common.notAnInteger');

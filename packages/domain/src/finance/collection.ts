@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { DomainError, idSchema } from '../core';
+import { DomainError, idSchema, localeSchema } from '../core';
 import type { RecordTransaction } from '../records';
 import { getPartyKey, isOpenEntry } from './entries';
 import { collectionNoteSchema, entryIdsSchema, type FinanceEntry } from './schemas';
@@ -11,7 +11,7 @@ export const sendReminderRequestSchema = z.object({
   /** A retry repeats it, so that the customer gets one e-mail. */
   reminderId: idSchema,
   entryIds: entryIdsSchema,
-  locale: z.enum(['en', 'pt-BR']),
+  locale: localeSchema,
 });
 export type SendReminderRequest = z.infer<typeof sendReminderRequestSchema>;
 

@@ -7,6 +7,7 @@ import {
   idSchema,
   noteSchema,
   positiveCentsSchema,
+  requiredNoteSchema,
 } from '../core';
 import type { RecordTransaction } from '../records';
 import {
@@ -39,11 +40,7 @@ export const transferRequestSchema = paymentInputSchema.extend({
 });
 export type TransferRequest = z.infer<typeof transferRequestSchema>;
 
-export const writeOffInputSchema = z.object({ reason: noteSchema.min(1, 'common.required') });
-
-export function getReversalId(paymentId: string): string {
-  return `${paymentId}-reversal`;
-}
+export const writeOffInputSchema = z.object({ reason: requiredNoteSchema });
 
 /** The payments that are neither a reversal nor reversed. `payments` are all those of one entry. */
 export function listEffectivePayments(payments: readonly Payment[]): Payment[] {
@@ -79,7 +76,7 @@ export async function reversePayment(transaction: RecordTransaction, paymentId: 
   const payment = await transaction.get('payments', paymentId);
   if (payment.reversedPaymentId !== null) throw new DomainError('finance.reversalIsFinal');
   await applyPayment(transaction, {
-    paymentId: getReversalId(paymentId),
+    paymentId: `${paymentId}-reversal`,
     entryId: payment.entryId,
     amountCents: -payment.amountCents,
     paymentDate: payment.paymentDate,
@@ -136,6 +133,7 @@ export async function applyTransfer(
     return;
   }
 
+  if (paymentDate > (await transaction.getToday())) throw new DomainError('finance.futurePaymentDate');
   const partyKeys = new Set(entries.map((entry) => `${entry.kind}/${getPartyKey(entry)}`));
   if (partyKeys.size > 1) throw new DomainError('finance.mixedParties');
   assertWithinBalance(entries, request);

@@ -19,7 +19,7 @@ function disambiguatePixKey({ kind, value }: PixKey): string {
 }
 
 /** The key in the form that the Pix directory stores, or `null` when `value` is not a key of that `kind`. */
-export function normalizePixKey(key: PixKey): PixKey | null {
+function normalizePixKey(key: PixKey): PixKey | null {
   const info = getPixKeyInfo(disambiguatePixKey(key));
   const expectedType = key.kind === 'random' ? 'evp' : key.kind;
   return info?.type === expectedType ? { kind: key.kind, value: info.value } : null;

@@ -8,6 +8,7 @@ import {
   nameSchema,
   noteSchema,
   recordSchema,
+  requiredNoteSchema,
   shortTextSchema,
 } from '../core';
 
@@ -75,7 +76,7 @@ export type Payment = z.infer<typeof paymentSchema>;
 export const collectionNoteSchema = recordSchema.extend({
   entryId: idSchema.nullable(),
   customerId: idSchema.nullable(),
-  text: noteSchema.min(1, 'common.required'),
+  text: requiredNoteSchema,
 });
 export type CollectionNote = z.infer<typeof collectionNoteSchema>;
 

@@ -8,7 +8,6 @@ import {
   centsSchema,
   DomainError,
   formatReference,
-  getBusinessDate,
   idSchema,
   nameSchema,
   positiveCentsSchema,
@@ -57,7 +56,7 @@ export function calculateWithholdings(
   return { inssCents, sestCents, senatCents, totalCents: inssCents + sestCents + senatCents };
 }
 
-export function listSettlementDeductions({
+function listSettlementDeductions({
   deductions,
   withholdingCents,
 }: Pick<SettlementInput, 'deductions' | 'withholdingCents'>): Deduction[] {
@@ -130,7 +129,7 @@ async function replaceAdvance(
   transaction: RecordTransaction,
   trip: Trip,
   { settlementId, advanceCents }: PayAggregateRequest,
-  { advancePayments, today }: { advancePayments: readonly Payment[]; today: CalendarDate },
+  advancePayments: readonly Payment[],
 ): Promise<string | null> {
   for (const payment of listEffectivePayments(advancePayments)) await reversePayment(transaction, payment.id);
   if (trip.advanceEntryId) {
@@ -139,7 +138,7 @@ async function replaceAdvance(
   return createPaidAdvance(transaction, trip, {
     entryId: `${settlementId}-advance`,
     amountCents: advanceCents,
-    paymentDate: trip.startedDate ?? today,
+    paymentDate: trip.startedDate ?? (await transaction.getToday()),
   });
 }
 
@@ -164,12 +163,10 @@ export async function settleAggregateTrip(
   const balanceCents = calculateSettlementBalance(request);
   if (balanceCents < 0) throw new DomainError('finance.negativeBalance', { balanceCents });
 
-  const { timeZone } = await transaction.get('companies', trip.companyId);
-  const today = getBusinessDate(transaction.now, timeZone);
   const advanceEntryId =
     advanceCents === trip.advanceCents
       ? trip.advanceEntryId
-      : await replaceAdvance(transaction, trip, request, { advancePayments, today });
+      : await replaceAdvance(transaction, trip, request, advancePayments);
   const balanceEntryId = await createTripPayable(transaction, trip, `${settlementId}-balance`, {
     source: 'settlement',
     amountCents: balanceCents,

@@ -1,5 +1,6 @@
-import { addCalendarDays, DomainError, formatReference, getBusinessDate } from '../core';
+import { addCalendarDays, DomainError, formatReference } from '../core';
 import type { Customer } from '../customers/schemas';
+import { cancelEntry } from '../finance/cancellation';
 import { buildEntryFields, getPaymentStatus } from '../finance/entries';
 import type { FinanceEntry } from '../finance/schemas';
 import type { Load } from '../loads/schemas';
@@ -55,11 +56,8 @@ export async function cancelUnpaidReceivable(
   document: TaxDocument,
 ): Promise<void> {
   if ((await getBillableCents(transaction, document)) === 0) return;
-  const loadId = getTaxDocumentSubjectId(document);
-  const receivable = await findLiveReceivable(transaction, loadId);
-  if (!receivable || receivable.paidCents > 0) return;
-  await transaction.update('financeEntries', receivable.id, { status: 'cancelled' });
-  await transaction.update('loadCharges', loadId, { receivableId: null });
+  const receivable = await findLiveReceivable(transaction, getTaxDocumentSubjectId(document));
+  if (receivable?.paidCents === 0) await cancelEntry(transaction, receivable.id);
 }
 
 /** 0 for a document from the test environment, and for one of a load without a charge. */
@@ -91,7 +89,7 @@ async function createReceivable(
 ): Promise<void> {
   const customer = await getCustomer(transaction, load);
   const company = await transaction.get('companies', load.companyId);
-  const today = getBusinessDate(transaction.now, company.timeZone);
+  const today = await transaction.getToday();
   await transaction.create(
     'financeEntries',
     receivableId,

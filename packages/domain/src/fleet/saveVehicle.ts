@@ -21,7 +21,7 @@ export const vehicleInputSchema = vehicleSchema
   });
 export type VehicleInput = z.infer<typeof vehicleInputSchema>;
 
-function getReservationId(transaction: RecordTransaction, plateKey: string): string {
+export function getPlateReservationId(transaction: RecordTransaction, plateKey: string): string {
   return `${transaction.actor.companyId}_${plateKey}`;
 }
 
@@ -34,7 +34,7 @@ async function reservePlate(
   const plateKey = normalizePlate(plate);
   if (!plateKey) throw new DomainError('common.invalidPlate');
 
-  const reservationId = getReservationId(transaction, plateKey);
+  const reservationId = getPlateReservationId(transaction, plateKey);
   const holderId = (await transaction.find('plateReservations', reservationId))?.vehicleId;
   if (holderId && holderId !== vehicleId) {
     const holder = await transaction.get('vehicles', holderId);
@@ -73,7 +73,7 @@ export async function updateVehicle(
   const { plateKey: previousPlateKey } = await transaction.get('vehicles', id);
   const plateKey = changes.plate ? await reservePlate(transaction, id, changes.plate) : previousPlateKey;
   if (plateKey !== previousPlateKey) {
-    await transaction.upsert('plateReservations', getReservationId(transaction, previousPlateKey), {
+    await transaction.upsert('plateReservations', getPlateReservationId(transaction, previousPlateKey), {
       vehicleId: null,
     });
   }

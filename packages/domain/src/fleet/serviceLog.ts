@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { calendarDateSchema, centsSchema, DomainError, getBusinessDate, idSchema } from '../core';
+import { calendarDateSchema, centsSchema, DomainError, idSchema } from '../core';
 import { applyPayment, buildEntryFields } from '../finance';
 import { hasChangedFields, type RecordFields, type RecordTransaction } from '../records';
 import { advancePlanBaseline } from './maintenance';
@@ -102,8 +102,7 @@ export async function recordService(
   if (await transaction.isReplay('serviceRecords', id, submittedFields)) return;
 
   const vehicle = await transaction.get('vehicles', vehicleId);
-  const { timeZone } = await transaction.get('companies', transaction.actor.companyId);
-  if (date > getBusinessDate(transaction.now, timeZone)) throw new DomainError('fleet.futureDate');
+  if (date > (await transaction.getToday())) throw new DomainError('fleet.futureDate');
 
   const resetPlans = plans.filter((plan) => hasChangedFields(plan, advancePlanBaseline(plan, request)));
   for (const plan of resetPlans)

@@ -34,7 +34,7 @@ function sumFigures(figures: (number | null)[]): number | null {
   return figures.every((figure) => figure !== null) ? sumNumbers(figures) : null;
 }
 
-export function sumInvoices(invoices: readonly Invoice[]): InvoiceTotals {
+function sumInvoices(invoices: readonly Invoice[]): InvoiceTotals {
   return {
     volumeCount: sumFigures(invoices.map(({ volumeCount }) => volumeCount)),
     weightKg: sumFigures(invoices.map(({ weightKg }) => weightKg)),

@@ -1,4 +1,5 @@
 import { DomainError } from '../core';
+import { cancelEntry } from '../finance/cancellation';
 import { isLiveTaxDocument } from '../fiscal/schemas';
 import type { RecordTransaction } from '../records';
 import { removeTripLoad } from '../trips';
@@ -17,8 +18,7 @@ export async function cancelLoad(transaction: RecordTransaction, loadId: string)
   if (charge?.receivableId) {
     const receivable = await transaction.get('financeEntries', charge.receivableId);
     if (receivable.paidCents > 0) throw new DomainError('loads.receivableHasPayments');
-    await transaction.update('financeEntries', receivable.id, { status: 'cancelled' });
-    await transaction.update('loadCharges', loadId, { receivableId: null });
+    await cancelEntry(transaction, receivable.id);
   }
 
   await transaction.update('loads', loadId, { status: 'cancelled' });

@@ -8,6 +8,7 @@ import {
   html,
   idSchema,
   type Locale,
+  localeSchema,
   renderDocument,
 } from '../core';
 import type { Company } from '../team/schemas';
@@ -19,9 +20,8 @@ export const emailQuoteRequestSchema = z.object({
   messageId: idSchema,
   quoteId: idSchema,
   to: emailSchema,
-  locale: z.enum(['en', 'pt-BR']),
+  locale: localeSchema,
 });
-export type EmailQuoteRequest = z.infer<typeof emailQuoteRequestSchema>;
 
 const ENGLISH_LABELS = {
   title: 'Freight quote',

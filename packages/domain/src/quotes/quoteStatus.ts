@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate, DomainError, getBusinessDate } from '../core';
+import { addCalendarDays, type CalendarDate, DomainError } from '../core';
 import { createLoad } from '../loads/saveLoad';
 import type { RecordTransaction } from '../records';
 import type { Quote, QuoteStatus } from './schemas';
@@ -11,12 +11,6 @@ export function getQuoteStatus(
   today: CalendarDate,
 ): QuoteStatus {
   return OPEN_QUOTE_STATUSES.includes(quote.status) && quote.validUntil < today ? 'expired' : quote.status;
-}
-
-/** Today in the company's time zone. */
-export async function readQuoteDate(transaction: RecordTransaction): Promise<CalendarDate> {
-  const { timeZone } = await transaction.get('companies', transaction.actor.companyId);
-  return getBusinessDate(transaction.now, timeZone);
 }
 
 const CLOSED_QUOTE_ERRORS = {
@@ -35,7 +29,7 @@ export function assertQuoteUndecided({ status }: Quote): void {
 }
 
 export async function markQuoteSent(transaction: RecordTransaction, quoteId: string): Promise<void> {
-  const [quote, today] = await Promise.all([transaction.get('quotes', quoteId), readQuoteDate(transaction)]);
+  const [quote, today] = await Promise.all([transaction.get('quotes', quoteId), transaction.getToday()]);
   assertQuoteOpen(quote, today);
   await transaction.update('quotes', quoteId, { status: 'sent' });
 }
@@ -46,7 +40,7 @@ export async function acceptQuote(
   quoteId: string,
   loadId: string,
 ): Promise<string> {
-  const [quote, today] = await Promise.all([transaction.get('quotes', quoteId), readQuoteDate(transaction)]);
+  const [quote, today] = await Promise.all([transaction.get('quotes', quoteId), transaction.getToday()]);
   if (quote.loadId) return quote.loadId;
   assertQuoteOpen(quote, today);
 
@@ -77,7 +71,7 @@ export async function rejectQuote(transaction: RecordTransaction, quoteId: strin
 
 /** Makes an expired quote a draft again, at the same price, for the company's validity period. */
 export async function renewQuote(transaction: RecordTransaction, quoteId: string): Promise<void> {
-  const [quote, today] = await Promise.all([transaction.get('quotes', quoteId), readQuoteDate(transaction)]);
+  const [quote, today] = await Promise.all([transaction.get('quotes', quoteId), transaction.getToday()]);
   assertQuoteUndecided(quote);
   if (getQuoteStatus(quote, today) !== 'expired') return;
   const { quoteValidityDays } = await transaction.get('companies', quote.companyId);

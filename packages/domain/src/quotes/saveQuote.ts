@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import { type CalendarDate, centsSchema, DomainError, percentSchema, quantitySchema } from '../core';
 import { getChangedFields, type RecordTransaction } from '../records';
 import { calculateFreight, type FreightInput } from './freight';
-import { assertQuoteUndecided, readQuoteDate } from './quoteStatus';
+import { assertQuoteUndecided } from './quoteStatus';
 import { type Quote, quoteSchema } from './schemas';
 
 /** An amount or rate that is left empty counts as zero. */
@@ -65,7 +65,7 @@ export async function createQuote(
   const terms = toQuoteTerms(input);
   const [isReplay, today] = await Promise.all([
     transaction.isReplay('quotes', id, terms),
-    readQuoteDate(transaction),
+    transaction.getToday(),
   ]);
   if (isReplay) return;
   const [derivedFields, number] = await Promise.all([
@@ -92,7 +92,7 @@ export async function updateQuote(
 ): Promise<void> {
   const [quote, today] = await Promise.all([
     transaction.get('quotes', openedQuote.id),
-    readQuoteDate(transaction),
+    transaction.getToday(),
   ]);
   assertQuoteUndecided(quote);
   const changes = getChangedFields(openedQuote, toQuoteTerms(input));

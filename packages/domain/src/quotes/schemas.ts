@@ -11,7 +11,7 @@ import {
 } from '../core';
 import { ratesSchema } from '../team/schemas';
 
-export const QUOTE_STATUSES = ['draft', 'sent', 'accepted', 'rejected', 'expired'] as const;
+const QUOTE_STATUSES = ['draft', 'sent', 'accepted', 'rejected', 'expired'] as const;
 export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
 
 export const quoteSchema = recordSchema.extend({

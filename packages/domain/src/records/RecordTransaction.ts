@@ -1,4 +1,4 @@
-import { DomainError, type NumberedCollection } from '../core';
+import { type CalendarDate, DomainError, getBusinessDate, type NumberedCollection } from '../core';
 import { getChangedFields, hasChangedFields } from './changes';
 import {
   COLLECTION_SCHEMAS,
@@ -119,6 +119,12 @@ export class RecordTransaction {
     const document = await this.trackDocument(collection, id);
     const tombstone = { id, companyId: this.actor.companyId, deletedAt: this.now.toISOString() };
     document.current = tombstone;
+  }
+
+  /** The date of `now` in the company's time zone. */
+  async getToday(): Promise<CalendarDate> {
+    const { timeZone } = await this.get('companies', this.actor.companyId);
+    return getBusinessDate(this.now, timeZone);
   }
 
   /** The company's next sequence number for `collection`. */

@@ -22,7 +22,6 @@ export const companyDetailsInputSchema = companySchema
     requireCiot: true,
   })
   .extend({ pixKey: pixKeyInputSchema });
-export type CompanyDetailsInput = z.infer<typeof companyDetailsInputSchema>;
 
 export const companyTermsInputSchema = companySchema.pick({
   quoteValidityDays: true,

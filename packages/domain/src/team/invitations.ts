@@ -1,6 +1,13 @@
 import * as z from 'zod';
 
-import { emailSchema, type ErrorCode, idSchema, nameSchema, normalizeIdentifier } from '../core';
+import {
+  emailSchema,
+  type ErrorCode,
+  idSchema,
+  localeSchema,
+  nameSchema,
+  normalizeIdentifier,
+} from '../core';
 import type { CallableErrorDetails } from '../records';
 import { type Invitation, roleSchema } from './schemas';
 
@@ -10,7 +17,7 @@ export const INVITATION_CODE_LENGTH = 12;
 /** Crockford's base 32, which omits the letters that look like digits. */
 export const INVITATION_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-export function normalizeInvitationCode(text: string): string {
+function normalizeInvitationCode(text: string): string {
   return normalizeIdentifier(text).replace(/O/g, '0').replace(/[IL]/g, '1');
 }
 
@@ -26,7 +33,7 @@ export const sendInvitationRequestSchema = invitationInputSchema.extend({
   id: idSchema,
   /** The random value from which the code is derived. A retry repeats it, and a resend replaces it. */
   nonce: z.uuid(),
-  locale: z.enum(['en', 'pt-BR']),
+  locale: localeSchema,
 });
 export type SendInvitationRequest = z.infer<typeof sendInvitationRequestSchema>;
 

@@ -10,9 +10,9 @@ import type { Bytes } from 'firebase/firestore';
 
 import { type CsvCell, serializeCsv, serializeCsvRows } from '@/shared/csv';
 import type { Workspace } from '@/shared/session';
+import { ZipArchive } from '@/shared/zip';
 
 import { readRecordPages } from '../api/readRecordPages';
-import { ZipArchive } from './ZipArchive';
 
 /** An archive is held in memory until it is shared. */
 const MAX_ARCHIVE_BYTES = 100_000_000;

@@ -1,10 +1,10 @@
 import { type CalendarDate, DomainError, type TaxDocument } from '@eixo/domain';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import { listMonthTaxDocuments } from '@/entities/taxDocument/queries';
 import { splitIntoChunks } from '@/shared/database';
 import type { SharedFile } from '@/shared/services';
 import type { Workspace } from '@/shared/session';
+import { ZipArchive } from '@/shared/zip';
 
 import { fetchContent } from '../api/contents';
 
@@ -30,39 +30,22 @@ export async function buildMonthArchive(
   if (!workspace.sync.status.getState().isHistoryComplete) throw new DomainError('fiscal.historyIncomplete');
   const documents = await listMonthTaxDocuments.run(workspace.cache, { monthStart });
 
-  const chunks: Uint8Array[] = [];
-  const archive = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
+  const archive = new ZipArchive();
   let packedCount = 0;
   for (const batch of splitIntoChunks(documents, CONCURRENT_REQUEST_COUNT)) {
     await Promise.all(
       batch.map(async (document) => {
         const { xml } = await fetchContent(workspace, document);
-        const file = new ZipDeflate(getArchivePath(document));
-        archive.add(file);
-        file.push(strToU8(xml), true);
+        archive.addText(getArchivePath(document), xml);
       }),
     );
     packedCount += batch.length;
     reportProgress(packedCount);
   }
-  archive.end();
 
   return {
     fileName: `xml-${monthStart.slice(0, 7)}.zip`,
     mimeType: 'application/zip',
-    content: concatenateChunks(chunks),
+    content: archive.finish(),
   };
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
