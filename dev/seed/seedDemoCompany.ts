@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { setTriggersEnabled } from '../triggers';
 import { type GeneratedCompany, generateCompany } from './generateCompany';
 import { buildTaxDocumentContents } from './taxDocumentContents';
-import { createLogin, runWithoutTriggers, writeRecords } from './writeRecords';
+import { createLogin, writeRecords } from './writeRecords';
 
 export const DEMO_PASSWORD = 'eixo-demo';
 
@@ -13,9 +14,10 @@ export type DemoCompany = GeneratedCompany;
 /** Stores `company` in the emulators, with each record last updated when it was created. */
 export async function storeCompany(company: GeneratedCompany, password: string): Promise<void> {
   await Promise.all(Object.values(company.users).map((user) => createLogin(user, password)));
-  await runWithoutTriggers(() =>
-    writeRecords(company.records, ({ createdAt }) => Timestamp.fromDate(new Date(createdAt))),
-  );
+  // No user made these writes, so they need no history.
+  await setTriggersEnabled(false);
+  await writeRecords(company.records, ({ createdAt }) => Timestamp.fromDate(new Date(createdAt)));
+  await setTriggersEnabled(true);
 }
 
 /** Six months of a small carrier. With `isUnique`, its id and logins differ from every other company's. */

@@ -2,7 +2,6 @@ import { COLLECTION_SCHEMAS, type CollectionName, type RecordOf, type User } fro
 import { FieldValue, type Timestamp } from 'firebase-admin/firestore';
 
 import { adminAuth, adminFirestore } from '../admin';
-import { LOOPBACK_HOST, PORTS } from '../environment';
 
 const BATCH_SIZE = 500;
 
@@ -35,15 +34,4 @@ export async function writeRecords(
 export async function createLogin({ id, email, companyId, role }: User, password: string): Promise<void> {
   await adminAuth.createUser({ uid: id, email, password });
   await adminAuth.setCustomUserClaims(id, { companyId, role });
-}
-
-/** Runs `work` with the emulator's Firestore triggers off, for bulk writes that no user made. */
-export async function runWithoutTriggers(work: () => Promise<void>): Promise<void> {
-  const hubUrl = `http://${LOOPBACK_HOST}:${PORTS.hub}/functions`;
-  await fetch(`${hubUrl}/disableBackgroundTriggers`, { method: 'PUT' });
-  try {
-    await work();
-  } finally {
-    await fetch(`${hubUrl}/enableBackgroundTriggers`, { method: 'PUT' });
-  }
 }

@@ -4,7 +4,6 @@ import { parseArgs } from 'node:util';
 
 import { setLogLevel } from 'firebase/firestore';
 
-import { runWithoutTriggers } from '../../dev/seed/writeRecords';
 import { runCleanups } from '../support/cleanups';
 import { runSimulation } from './runSimulation';
 
@@ -31,5 +30,4 @@ async function runSimulations(runCount: number, firstSeed: number): Promise<void
   process.exit(failureCount > 0 ? 1 : 0);
 }
 
-// The triggers only write history and display names, which no invariant reads.
-void runWithoutTriggers(() => runSimulations(Number(options.runs), Number(options.seed)));
+void runSimulations(Number(options.runs), Number(options.seed));

@@ -26,7 +26,7 @@ async function updateRecord(collection: string, id: string, changes: object) {
   return { id: randomUUID(), data: { before, after: await reference.get() } };
 }
 
-/** Runs the trigger in this process. The emulator also delivers each write, under another event id. */
+/** Runs the trigger in this process. The e2e tests cover delivery by the emulator. */
 function deliverEvent(name: keyof typeof FUNCTION_FACTORIES, event: object) {
   return FUNCTION_FACTORIES[name](createDevDependencies()).run(event);
 }
