@@ -15,7 +15,7 @@ class Entry {
   }
 }
 
-/** The part of expo-file-system's `File` that photos use. Like the real one, it throws for a missing file. */
+/** The part of expo-file-system's `File` that the app uses. Like the real one, it throws for a missing file. */
 export class File extends Entry {
   get exists(): boolean {
     return files.has(this.uri);
@@ -29,8 +29,12 @@ export class File extends Entry {
     files.set(this.uri, Buffer.alloc(0));
   }
 
-  write(content: string, { encoding }: { encoding?: 'base64' } = {}): void {
+  write(content: string | Uint8Array, { encoding }: { encoding?: 'base64' } = {}): void {
     files.set(this.uri, Buffer.from(content, encoding));
+  }
+
+  async bytes(): Promise<Uint8Array> {
+    return this.read();
   }
 
   async base64(): Promise<string> {
@@ -52,6 +56,12 @@ export class File extends Entry {
 export class Directory extends Entry {
   get exists(): boolean {
     return [...files.keys()].some((uri) => uri.startsWith(`${this.uri}/`));
+  }
+
+  create(): void {}
+
+  delete(): void {
+    for (const file of this.list()) file.delete();
   }
 
   list(): File[] {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { Connectivity } from '@/shared/services';
@@ -8,5 +9,9 @@ export function createDeviceConnectivity(): Connectivity {
   // The reachability probe would poll a third party's server. A failed sync shows the same banner.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => isOnline.setState(isConnected !== false));
+  // iOS sends no event for a change of network while the app is in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
+  });
   return { isOnline: isOnline.getState, subscribe: isOnline.subscribe };
 }

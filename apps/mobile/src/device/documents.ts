@@ -1,3 +1,4 @@
+import { removeAccents } from '@eixo/domain';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -14,7 +15,7 @@ async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<v
   const directory = new Directory(Paths.cache, 'shared');
   if (directory.exists) directory.delete();
   directory.create();
-  const file = new File(directory, fileName.replace(/[^\w.-]+/g, '-'));
+  const file = new File(directory, removeAccents(fileName).replace(/[^\w.-]+/g, '-'));
   file.create();
   file.write(content);
   await shareAsync(file.uri, { mimeType });

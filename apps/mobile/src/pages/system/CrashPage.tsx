@@ -2,6 +2,9 @@ import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { I18nProvider } from '@/shared/i18n';
+import { PreferencesProvider } from '@/shared/preferences';
+import { ThemeProvider } from '@/shared/theme';
 import { EmptyState } from '@/shared/ui';
 import { AccountScreen } from '@/widgets/screen';
 
@@ -24,5 +27,18 @@ export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
         action={{ label: t('common.actions.goHome'), onPress: returnHome }}
       />
     </AccountScreen>
+  );
+}
+
+/** The error boundary of everything else. It replaces the root layout, so it mounts the providers that it needs. */
+export function RootCrashPage(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <PreferencesProvider>
+      <I18nProvider>
+        <ThemeProvider>
+          <CrashPage {...props} />
+        </ThemeProvider>
+      </I18nProvider>
+    </PreferencesProvider>
   );
 }

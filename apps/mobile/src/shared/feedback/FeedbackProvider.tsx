@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { useRequiredContext } from '../services/useRequiredContext';
-import { ButtonRow, Sheet, Text } from '../ui';
+import { ButtonRow, Sheet, Text, useKeyboardInset } from '../ui';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTIONABLE_MESSAGE_DURATION_MS = 10_000;
@@ -85,23 +85,28 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
           <Text color="muted">{request.message}</Text>
         </Sheet>
       )}
-      {message && (
-        <Portal>
-          <Snackbar
-            key={message.text}
-            visible
-            action={message.action}
-            duration={message.action ? ACTIONABLE_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS}
-            onDismiss={() => setMessage(null)}
-            pointerEvents={message.action ? 'box-none' : 'none'}
-            wrapperStyle={styles.snackbarWrapper}
-            style={styles.snackbar}
-          >
-            {message.text}
-          </Snackbar>
-        </Portal>
-      )}
+      {message && <MessageSnackbar message={message} onDismiss={() => setMessage(null)} />}
     </FeedbackContext>
+  );
+}
+
+function MessageSnackbar({ message, onDismiss }: { message: Message; onDismiss(): void }): ReactNode {
+  const bottom = SNACKBAR_BOTTOM_OFFSET + useKeyboardInset();
+  return (
+    <Portal>
+      <Snackbar
+        key={message.text}
+        visible
+        action={message.action}
+        duration={message.action ? ACTIONABLE_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS}
+        onDismiss={onDismiss}
+        pointerEvents={message.action ? 'box-none' : 'none'}
+        wrapperStyle={[styles.snackbarWrapper, { bottom }]}
+        style={styles.snackbar}
+      >
+        {message.text}
+      </Snackbar>
+    </Portal>
   );
 }
 
@@ -110,6 +115,6 @@ export function useFeedback(): Feedback {
 }
 
 const styles = StyleSheet.create({
-  snackbarWrapper: { bottom: SNACKBAR_BOTTOM_OFFSET, paddingHorizontal: spacing.md },
+  snackbarWrapper: { paddingHorizontal: spacing.md },
   snackbar: { borderRadius: radii.control },
 });

@@ -1,11 +1,17 @@
 import { fontFamilies, type Palette } from '@eixo/design-tokens';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
-/** Sets every Material colour from the palette, so that none of Paper's defaults shows. */
-export function buildPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
+/**
+ * Sets every Material colour from the palette, so that none of Paper's defaults shows. `PaperProvider` adds the
+ * other properties: importing `MD3LightTheme` for them would bundle the whole library.
+ */
+export function buildPaperTheme(
+  palette: Palette,
+  isDark: boolean,
+): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   const { surface, surfaceVariant, text, mutedText, primary, onPrimary, tones } = palette;
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),

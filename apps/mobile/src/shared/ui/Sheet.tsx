@@ -1,12 +1,13 @@
 import { radii, spacing } from '@eixo/design-tokens';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '../theme';
 import { IconButton } from './Button';
+import { FieldScrollView, useKeyboardInset } from './keyboard';
 import { Column, Inline } from './layout';
 import { Text } from './Text';
 
@@ -26,6 +27,9 @@ export function Sheet({ title, onDismiss, header, footer, isList, children }: Sh
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView measures its position within its parent, so it adds no padding inside a modal.
+  const keyboardInset = useKeyboardInset();
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
   useEffect(() => () => Keyboard.dismiss(), []);
 
   return (
@@ -35,13 +39,12 @@ export function Sheet({ title, onDismiss, header, footer, isList, children }: Sh
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.actions.close')}
         style={styles.modal}
-        contentContainerStyle={[styles.container, isList && styles.fill]}
+        contentContainerStyle={[styles.container, isList && styles.fullHeight]}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
+        <View
           role="dialog"
           aria-label={title}
-          style={[styles.sheet, isList && styles.fill]}
+          style={[styles.sheet, isList && styles.fill, { maxHeight, paddingBottom: keyboardInset }]}
         >
           <Inline style={styles.titleRow}>
             <Text role="heading" variant="title" fill>
@@ -53,12 +56,10 @@ export function Sheet({ title, onDismiss, header, footer, isList, children }: Sh
           {isList ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
           )}
           <Column style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</Column>
-        </KeyboardAvoidingView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -66,7 +67,9 @@ export function Sheet({ title, onDismiss, header, footer, isList, children }: Sh
 
 const useStyles = defineStyles((palette) => ({
   modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xl },
+  // On iOS, Paper's Modal passes no `flex` or `flexShrink` to its content, hence `height` and `maxHeight`.
   container: { flexShrink: 1 },
+  fullHeight: { height: '100%' },
   sheet: {
     flexShrink: 1,
     backgroundColor: palette.surface,

@@ -6,6 +6,7 @@ export * from './Card';
 export * from './Choices';
 export * from './DetailHeader';
 export * from './Icon';
+export * from './keyboard';
 export * from './layout';
 export * from './Notice';
 export * from './Progress';

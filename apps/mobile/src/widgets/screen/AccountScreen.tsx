@@ -1,11 +1,11 @@
 import { spacing } from '@eixo/design-tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FieldOrder } from '@/shared/form';
 import { defineStyles } from '@/shared/theme';
-import { Column, DetailHeader, Wordmark } from '@/shared/ui';
+import { Column, DetailHeader, FieldScrollView, Wordmark } from '@/shared/ui';
 
 interface AccountScreenProps extends PropsWithChildren {
   title?: string;
@@ -31,12 +31,12 @@ export function AccountScreen({
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FieldScrollView contentContainerStyle={styles.content}>
         <Wordmark variant="display" />
         {illustration}
         {title && <DetailHeader headline={title} subtitle={subtitle} />}
         <FieldOrder>{children}</FieldOrder>
-      </ScrollView>
+      </FieldScrollView>
       <Column gap="sm" style={[styles.bottomBar, { paddingBottom: spacing.md + insets.bottom }]}>
         {bottomBar}
       </Column>

@@ -1,10 +1,10 @@
 import { spacing } from '@eixo/design-tokens';
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, type RefreshControlProps, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, type RefreshControlProps, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '@/shared/theme';
-import { Column } from '@/shared/ui';
+import { Column, FieldScrollView } from '@/shared/ui';
 
 import { ConnectionBanner } from './ConnectionBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -38,9 +38,8 @@ export function Screen({
       <ScreenHeader {...header} />
       <ConnectionBanner offlineMessage={offlineMessage} />
       {isScrollable ? (
-        <ScrollView
+        <FieldScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.content,
@@ -48,7 +47,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FieldScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
