@@ -7,7 +7,7 @@ import { sendCompanyMail } from './sendCompanyMail';
 const LOCK_DURATION_MS = 60_000;
 
 /**
- * Like `sendCompanyMail`, but a repeated `deliveryId` sends nothing. The app gives up on a call after 15 s and
+ * Like `sendCompanyMail`, but a repeated `deliveryId` sends nothing. The app times out a call after 15 s and
  * offers a retry, while a slow mail server may still accept the first message.
  */
 export async function sendCompanyMailOnce(

@@ -21,6 +21,7 @@ import { Filter } from 'firebase-admin/firestore';
 
 import { defineMemberCallable } from '../core/callable';
 import type { ServerTransaction } from '../core/transaction';
+import { queryAdvancePayments } from '../finance/queryAdvancePayments';
 import { closeTripManifest } from '../fiscal/manifests';
 
 async function queryDepartureRecords(
@@ -64,9 +65,9 @@ async function applyCommand(transaction: ServerTransaction, command: TripCommand
     case 'close':
       return closeTrip(transaction, trip, command.endOdometerKm);
     case 'cancel':
-      return cancelTrip(transaction, trip, 'planned', command);
+      return cancelTrip(transaction, trip, 'planned', command, []);
     case 'abort':
-      return cancelTrip(transaction, trip, 'started', command);
+      return cancelTrip(transaction, trip, 'started', command, await queryAdvancePayments(transaction, trip));
   }
 }
 

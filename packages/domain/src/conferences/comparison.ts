@@ -20,6 +20,12 @@ export function compareCargo(
   };
 }
 
+/** The load's invoice keys at the time of the check. */
+export function listExpectedKeys({ scannedKeys, flaggedKeys, unscannedKeys }: Conference): string[] {
+  const flaggedKeySet = new Set(flaggedKeys);
+  return [...scannedKeys.filter((key) => !flaggedKeySet.has(key)), ...unscannedKeys];
+}
+
 /** Unscanned invoices do not force a discrepancy: the checker confirms them. */
 export function isDiscrepancyForced(comparison: CargoComparison): boolean {
   return comparison.flaggedKeys.length > 0 || comparison.volumesCounted !== comparison.volumesExpected;

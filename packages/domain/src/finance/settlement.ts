@@ -124,17 +124,25 @@ export async function createPaidAdvance(
   return entryId;
 }
 
-/** Payments are immutable, so the recorded advance is reversed and cancelled, and a new one replaces it. */
+/** Reverses `advancePayments`, which are all those of the trip's advance entry, and cancels that entry. */
+export async function cancelPaidAdvance(
+  transaction: RecordTransaction,
+  { advanceEntryId }: Trip,
+  advancePayments: readonly Payment[],
+): Promise<void> {
+  if (!advanceEntryId) return;
+  for (const payment of listEffectivePayments(advancePayments)) await reversePayment(transaction, payment.id);
+  await transaction.update('financeEntries', advanceEntryId, { status: 'cancelled' });
+}
+
+/** Payments are immutable, so a corrected advance is a new entry. */
 async function replaceAdvance(
   transaction: RecordTransaction,
   trip: Trip,
   { settlementId, advanceCents }: PayAggregateRequest,
   advancePayments: readonly Payment[],
 ): Promise<string | null> {
-  for (const payment of listEffectivePayments(advancePayments)) await reversePayment(transaction, payment.id);
-  if (trip.advanceEntryId) {
-    await transaction.update('financeEntries', trip.advanceEntryId, { status: 'cancelled' });
-  }
+  await cancelPaidAdvance(transaction, trip, advancePayments);
   return createPaidAdvance(transaction, trip, {
     entryId: `${settlementId}-advance`,
     amountCents: advanceCents,

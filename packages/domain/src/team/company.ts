@@ -1,5 +1,3 @@
-import type * as z from 'zod';
-
 import { pixKeyInputSchema } from '../finance/pix';
 import { companySchema } from './schemas';
 

@@ -133,7 +133,7 @@ function listPassedChecks({ trip, loads }: DepartureContext): PassedDepartureChe
   return passedChecks;
 }
 
-/** What stands between a planned trip and Start. Only `blockers` prevent it. */
+/** The preconditions of Start for a planned trip. Only `blockers` prevent it. */
 export function getDepartureChecklist(context: DepartureContext): DepartureChecklist {
   return {
     blockers: listBlockers(context),

@@ -1,11 +1,10 @@
 import * as z from 'zod';
 
-import { countSchema, idSchema, LIMITS, noteSchema } from '../core';
+import { countSchema, idSchema, LIMITS, requiredNoteSchema } from '../core';
 import type { Role } from '../team/schemas';
 import { ciotCodeSchema } from './ciot';
 import { tripFieldsSchema } from './saveTrip';
 
-const reasonSchema = noteSchema.min(1, 'common.required');
 const loadIdsSchema = z.array(idSchema).max(LIMITS.loadsPerTrip, 'common.tooManyLoads');
 
 export const tripRequestSchema = z.object({ tripId: idSchema });
@@ -13,10 +12,10 @@ export const manualCiotInputSchema = z.object({ ciotCode: ciotCodeSchema });
 export const tripDeliveryInputSchema = z.object({ refusedLoadIds: loadIdsSchema });
 export const tripClosingInputSchema = z.object({ endOdometerKm: countSchema });
 export const tripCancellationInputSchema = z.object({
-  reason: reasonSchema,
+  reason: requiredNoteSchema,
   wasAdvancePaid: z.boolean('trips.advanceAnswerRequired'),
 });
-export const discrepancyAcceptanceInputSchema = z.object({ reason: reasonSchema });
+export const discrepancyAcceptanceInputSchema = z.object({ reason: requiredNoteSchema });
 
 /** The request of the `runTripCommand` callable. */
 export const tripCommandSchema = z.discriminatedUnion('action', [

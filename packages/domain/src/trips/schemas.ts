@@ -33,7 +33,7 @@ export const stopSchema = z.object({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
-export const deductionSchema = z.object({
+const deductionSchema = z.object({
   kind: z.enum(['withholding', 'other']),
   description: nameSchema,
   amountCents: centsSchema,

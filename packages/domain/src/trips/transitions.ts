@@ -1,6 +1,9 @@
-import { type CalendarDate, DomainError, getBusinessDate } from '../core';
+import { listExpectedKeys } from '../conferences/comparison';
+import { DomainError } from '../core';
+import type { Payment } from '../finance/schemas';
 import { advanceOdometer } from '../fleet/odometer';
 import type { MaintenancePlan, Vehicle } from '../fleet/schemas';
+import { requiresNewCheck } from '../loads/loadRules';
 import type { Load, LoadStatus } from '../loads/schemas';
 import type { RecordTransaction } from '../records';
 import { recordTripAdvance, revokeTripAdvance } from './advance';
@@ -18,11 +21,6 @@ import {
 
 // A transition into the trip's current status is a retry. It succeeds without effect when its values
 // match the stored ones, and is refused otherwise.
-
-async function getToday(transaction: RecordTransaction): Promise<CalendarDate> {
-  const { timeZone } = await transaction.get('companies', transaction.actor.companyId);
-  return getBusinessDate(transaction.now, timeZone);
-}
 
 export function toDepartureError({ kind, ...params }: DepartureBlocker): DomainError {
   return new DomainError(`trips.${kind}`, params);
@@ -46,7 +44,7 @@ export async function startTrip(
     getTripLoads(transaction, trip),
     Promise.all(listTripVehicleIds(trip).map((vehicleId) => transaction.get('vehicles', vehicleId))),
     getTripDisplayNames(transaction, trip),
-    getToday(transaction),
+    transaction.getToday(),
   ]);
   const [blocker] = getDepartureChecklist({
     trip,
@@ -66,7 +64,7 @@ export async function startTrip(
     startOdometerKm: vehicles[0]?.odometerKm ?? null,
   });
   await updateTripLoads(transaction, startedTrip, 'inTransit');
-  await recordTripAdvance(transaction, startedTrip, today);
+  await recordTripAdvance(transaction, startedTrip);
 }
 
 /** A refused load leaves the trip as `ready`, and needs a new check before its next one. */
@@ -84,7 +82,7 @@ export async function deliverTrip(
   const deliveredTrip = await transaction.update('trips', trip.id, {
     status: 'delivered',
     deliveredAt: transaction.now.toISOString(),
-    deliveredDate: await getToday(transaction),
+    deliveredDate: await transaction.getToday(),
     loadIds: trip.loadIds.filter((loadId) => !refusedLoadIds.includes(loadId)),
   });
   await updateTripLoads(transaction, deliveredTrip, 'delivered');
@@ -114,7 +112,7 @@ export async function closeTrip(
   if (endOdometerKm < vehicle.odometerKm)
     throw new DomainError('trips.odometerBelowCurrent', { odometerKm: vehicle.odometerKm });
 
-  const today = await getToday(transaction);
+  const today = await transaction.getToday();
   await transaction.update('vehicles', vehicle.id, advanceOdometer(vehicle, endOdometerKm, today));
   const closedTrip = await transaction.update('trips', trip.id, {
     status: 'closed',
@@ -136,27 +134,44 @@ function getFreedLoadStatus({ status, check }: Load): LoadStatus {
   return check.result === 'ok' ? 'checked' : 'discrepancy';
 }
 
-/** `expectedStatus` is `planned` for Cancel and `started` for abort. */
+/** Invoice keys stay editable in transit, so a load that returns with other keys loses its check. */
+async function freeLoad(transaction: RecordTransaction, load: Load): Promise<void> {
+  const freedLoad = await transaction.update('loads', load.id, {
+    trip: null,
+    status: getFreedLoadStatus(load),
+  });
+  if (load.status !== 'inTransit' || !load.check) return;
+
+  const conference = await transaction.find('conferences', load.check.conferenceId);
+  if (conference && requiresNewCheck(freedLoad, { invoiceKeys: listExpectedKeys(conference) })) {
+    await transaction.update('loads', load.id, { status: 'awaitingCheck', check: null });
+  }
+}
+
+/**
+ * `expectedStatus` is `planned` for Cancel and `started` for abort. `advancePayments` are all payments of the
+ * trip's advance entry.
+ */
 export async function cancelTrip(
   transaction: RecordTransaction,
   trip: Trip,
   expectedStatus: 'planned' | 'started',
   { reason, wasAdvancePaid }: TripCancellation,
+  advancePayments: readonly Payment[],
 ): Promise<void> {
-  if (trip.status === 'cancelled' && trip.cancellationReason === reason) return;
+  const matchesAdvance = trip.advanceCents === 0 || wasAdvancePaid === (trip.advanceEntryId !== null);
+  if (trip.status === 'cancelled' && trip.cancellationReason === reason && matchesAdvance) return;
   assertTripStatus(trip, expectedStatus);
   // The manifest of a trip that has left is closed after the abort, as after a delivery.
   if (trip.status === 'planned') assertNoLiveManifest(trip);
 
-  for (const load of await getTripLoads(transaction, trip)) {
-    await transaction.update('loads', load.id, { trip: null, status: getFreedLoadStatus(load) });
-  }
+  for (const load of await getTripLoads(transaction, trip)) await freeLoad(transaction, load);
   await transaction.update('trips', trip.id, {
     status: 'cancelled',
     cancellationReason: reason,
     loadIds: [],
   });
 
-  if (!wasAdvancePaid) await revokeTripAdvance(transaction, trip);
-  else if (trip.status === 'planned') await recordTripAdvance(transaction, trip, await getToday(transaction));
+  if (!wasAdvancePaid) await revokeTripAdvance(transaction, trip, advancePayments);
+  else if (trip.status === 'planned') await recordTripAdvance(transaction, trip);
 }

@@ -23,7 +23,7 @@ const OPEN_STATUSES: LoadStatus[] = [
   'inTransit',
 ];
 
-/** Delivered loads without a receivable. The unary plus keeps SQLite from walking every delivered load. */
+/** Delivered loads without a receivable. The unary plus keeps SQLite from scanning every delivered load. */
 const UNBILLED_CONDITION = sql`id IN (SELECT id FROM loadCharges WHERE receivable_id IS NULL) AND +status = 'delivered'`;
 
 function matchLoadSearch(search: string): Sql {
