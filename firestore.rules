@@ -315,6 +315,7 @@ service cloud.firestore {
         return isDate(data.plannedDate) && refersTo('vehicleId', 'vehicles') && refersTo('driverId', 'drivers')
           && refersTo('aggregateId', 'aggregates') && isText(data.vehiclePlate) && isText(data.driverName)
           && isText(data.aggregateName) && isCents(data.agreedFreightCents) && isCents(data.advanceCents)
+          && data.advanceCents <= data.agreedFreightCents
           && data.stops is list && data.stops.size() <= 100
           && data.trailerIds is list && data.trailerIds.size() <= 3
           && data.crossedStates is list && data.crossedStates.size() <= 25;

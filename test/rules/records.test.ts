@@ -105,6 +105,10 @@ test('the agreed freight cannot change under a CIOT', async () => {
   );
 });
 
+test('an advance cannot exceed the agreed freight', async () => {
+  expect(await canManagerUpdate('trips', { agreedFreightCents: 100 }, { advanceCents: 101 })).toBe(false);
+});
+
 test('a trip cannot be created without taking the next number', async () => {
   const trip = buildRecord('trips', company.id, { number: 1 });
   expect(await isAllowed(commitAs(company.manager, ['set', `trips/${trip.id}`, trip]))).toBe(false);
