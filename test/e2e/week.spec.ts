@@ -152,5 +152,5 @@ test('four roles carry an empty company through a working week', async ({ app: m
   });
 
   expect(colleagues.flatMap(({ consoleErrors }) => consoleErrors)).toEqual([]);
-  await Promise.all(colleagues.map(({ page }) => page.close()));
+  await Promise.all(colleagues.map((colleague) => colleague.close()));
 });

@@ -4,7 +4,13 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { Session } from '@/shared/session/Session';
 import type { Workspace } from '@/shared/session/Workspace';
 
-import { createTestPhone, signInOnPhone, startSession, type TestPhone } from '../support/testPhone';
+import {
+  createTestPhone,
+  flushUnsubscriptions,
+  signInOnPhone,
+  startSession,
+  type TestPhone,
+} from '../support/testPhone';
 import { waitUntil } from '../support/waitUntil';
 import { FaultyNetwork } from './FaultyNetwork';
 
@@ -38,13 +44,18 @@ export class SimulatedPhone {
 
   async setOnline(isOnline: boolean): Promise<void> {
     if (isOnline === this.services.connectivity.isOnline()) return;
-    this.network.setConnected(isOnline);
+    const { connectivity, firebase } = this.services;
     if (isOnline) {
+      this.network.setConnected(true);
       // Skips the SDK's reconnection backoff, which would only make runs slower.
-      await disableNetwork(this.services.firebase.firestore);
-      await enableNetwork(this.services.firebase.firestore);
+      await disableNetwork(firebase.firestore);
+      await enableNetwork(firebase.firestore);
+      connectivity.setOnline(true);
+    } else {
+      connectivity.setOnline(false);
+      await flushUnsubscriptions(firebase.firestore);
+      this.network.setConnected(false);
     }
-    this.services.connectivity.setOnline(isOnline);
   }
 
   async restartApp(): Promise<void> {

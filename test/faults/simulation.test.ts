@@ -11,5 +11,6 @@ test.each([1, 2])('every invariant holds for seed %i', async (seed) => {
 test('the simulation fails when the idempotency check is removed', async () => {
   jest.spyOn(RecordTransaction.prototype, 'isReplay').mockResolvedValue(false);
 
-  await expect(runSimulation(1)).rejects.toThrow('was refused with common.conflict');
+  // Seed 4 loses the reply to a payment.
+  await expect(runSimulation(4)).rejects.toThrow('was refused with common.conflict');
 });

@@ -8,7 +8,7 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
-import { terminate } from 'firebase/firestore';
+import { doc, type Firestore, getDocFromServer, terminate } from 'firebase/firestore';
 
 import { createFirebaseClients } from '@/shared/firebase';
 import { Session } from '@/shared/session/Session';
@@ -24,6 +24,14 @@ import { waitUntil } from './waitUntil';
 
 logger.silence();
 
+/**
+ * The emulator keeps the listeners of a closed WebChannel and evaluates them on every later write. A read on
+ * the same stream returns after the pending unsubscriptions have arrived. The rules deny it, which is as good.
+ */
+export async function flushUnsubscriptions(firestore: Firestore): Promise<void> {
+  await getDocFromServer(doc(firestore, 'none/none')).catch(() => undefined);
+}
+
 /** The data services of one phone: its own Firebase app, SQLite files and storage. They outlive a `Session`. */
 export function createTestPhone(ports = PORTS) {
   const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
@@ -32,6 +40,7 @@ export function createTestPhone(ports = PORTS) {
   const storedValues = new Map<string, string>();
 
   addCleanup(async () => {
+    await flushUnsubscriptions(firebase.firestore);
     await terminate(firebase.firestore);
     await deleteApp(app);
     rmSync(databaseDirectory, { recursive: true });

@@ -43,6 +43,14 @@ export class AppDriver {
     await this.press('Done');
   }
 
+  /** Stops the sync first, because the emulator evaluates a closed page's listeners on every later write. */
+  async close(): Promise<void> {
+    await this.page.context().setOffline(false);
+    await this.page.evaluate(() => window.standIns?.setOnline(false));
+    await this.page.waitForTimeout(300);
+    await this.page.close();
+  }
+
   findText(text: string | RegExp): Locator {
     return this.page.getByText(text).filter({ visible: true }).last();
   }
@@ -54,10 +62,11 @@ export class AppDriver {
 
 /** Each test gets an `app`, and fails when the page logs an error. */
 export const test = baseTest.extend<{ app: AppDriver }>({
-  app: async ({ page }, provideFixture) => {
+  app: async ({ page }, provideFixture, testInfo) => {
     const app = new AppDriver(page);
     await provideFixture(app);
     expect(app.consoleErrors).toEqual([]);
+    if (testInfo.status === 'passed') await app.close();
   },
 });
 

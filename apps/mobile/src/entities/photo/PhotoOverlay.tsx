@@ -27,7 +27,7 @@ export function PhotoOverlay({ title, controls, onDismiss, children }: PhotoOver
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.actions.close')}
         style={styles.modal}
-        contentContainerStyle={styles.fill}
+        contentContainerStyle={styles.container}
       >
         <StatusBar style="light" />
         <SummaryContext value>
@@ -55,6 +55,8 @@ export function PhotoOverlay({ title, controls, onDismiss, children }: PhotoOver
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
+  // On iOS, Paper's Modal passes no `flex` to its content.
+  container: { height: '100%' },
   fill: { flex: 1 },
   overlay: { flex: 1, backgroundColor: darkPalette.background },
   header: { paddingHorizontal: spacing.screen },
