@@ -81,6 +81,14 @@ service cloud.firestore {
     function isCents(value) { return value is int && value >= 0 && value <= 100000000000; }
     function isOptionalMap(value) { return value == null || value is map; }
 
+    // Rules have no time zones, so dates are compared as YYYYMMDD numbers at a fixed offset from UTC.
+    function toDateNumber(date) { return int(date.replace('-', '')); }
+
+    function getTodayNumber(utcOffsetHours) {
+      let now = request.time + duration.value(utcOffsetHours, 'h');
+      return now.year() * 10000 + now.month() * 100 + now.day();
+    }
+
     function isLiveRecord(record) {
       return record.companyId == request.auth.token.companyId && !('deletedAt' in record);
     }
@@ -212,12 +220,11 @@ service cloud.firestore {
           && isValidQuote(request.resource.data);
       }
 
-      // Rules have no time zones, so expiry is checked against UTC-5, the latest date change in Brazil.
+      // UTC-5 is the last zone in Brazil to change date.
       function isAcceptance() {
-        let now = request.time - duration.value(5, 'h');
         return resource.data.status in ['draft', 'sent']
           && changesOnly(['status', 'loadId'])
-          && int(resource.data.validUntil.replace('-', '')) >= now.year() * 10000 + now.month() * 100 + now.day()
+          && toDateNumber(resource.data.validUntil) >= getTodayNumber(-5)
           && getAfter(getPath('loads', request.resource.data.loadId)).data.quoteId == id;
       }
     }
@@ -452,10 +459,12 @@ service cloud.firestore {
           ['entryId', 'kind', 'amountCents', 'paymentDate', 'note', 'reversedPaymentId', 'transferId'])
         && isValidPayment(request.resource.data);
 
+      // UTC-2 is the first zone in Brazil to change date.
       function isValidPayment(data) {
         let entry = getAfter(getPath('financeEntries', data.entryId)).data;
         return isLiveRecord(entry) && entry.lastPaymentId == id && entry.kind == data.kind
           && data.amountCents is int && isDate(data.paymentDate) && isNote(data.note)
+          && toDateNumber(data.paymentDate) <= getTodayNumber(-2)
           && (data.transferId == null || isName(data.transferId))
           && (data.reversedPaymentId == null ? data.amountCents > 0 : isReversal(data));
       }

@@ -5,6 +5,7 @@ import { doc, getDoc } from 'firebase/firestore';
 import { adminFirestore } from '../../dev/admin';
 import { buildRecord } from '../../dev/seed/recordBuilders';
 import { getRelativeDate, TestCompany } from '../support/testCompany';
+import { CLIENT_CREATES } from './clientWrites';
 import { commitAs, connectAs, isAllowed } from './rulesSupport';
 
 let company: TestCompany;
@@ -112,6 +113,17 @@ test('an advance cannot exceed the agreed freight', async () => {
 test('a trip cannot be created without taking the next number', async () => {
   const trip = buildRecord('trips', company.id, { number: 1 });
   expect(await isAllowed(commitAs(company.manager, ['set', `trips/${trip.id}`, trip]))).toBe(false);
+});
+
+test('a payment dated in the future is denied', async () => {
+  const paymentDate = getRelativeDate(2);
+  const [[, paymentPath, payment], [, entryPath, entryChanges]] = await CLIENT_CREATES.payments(company);
+  const request = commitAs(
+    company.manager,
+    ['set', paymentPath, { ...payment, paymentDate }],
+    ['update', entryPath, { ...entryChanges, lastPaymentDate: paymentDate }],
+  );
+  expect(await isAllowed(request)).toBe(false);
 });
 
 test('an amount above R$ 1 billion is denied', async () => {
