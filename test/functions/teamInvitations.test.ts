@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { DomainError, formatInvitationCode } from '@eixo/domain';
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { adminAuth, adminFirestore } from '../../dev/admin';
+import { connectAs, isAllowed } from '../rules/rulesSupport';
 import { callFunctionAs } from '../support/callFunctionAs';
 import { buildInvitationRequest, createAccount, inviteUser } from '../support/teamSupport';
 import { TestCompany } from '../support/testCompany';
-import { createTestPhone, signInOnPhone } from '../support/testPhone';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
@@ -52,12 +52,8 @@ describe('sendInvitation', () => {
 
   test('stores the hash where a manager cannot read it', async () => {
     const { id } = await inviteUser(company);
-    const phone = createTestPhone();
-    await signInOnPhone(phone, company.manager);
 
-    await expect(
-      getDocFromServer(doc(phone.firebase.firestore, 'invitationCodes', id)),
-    ).rejects.toMatchObject({ code: 'permission-denied' });
+    expect(await isAllowed(getDoc(doc(connectAs(company.manager), 'invitationCodes', id)))).toBe(false);
   });
 
   test('a retry returns the same code and sends one e-mail', async () => {

@@ -1,4 +1,4 @@
-import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 
 import { adminFirestore } from '../../dev/admin';
 import { TestCompany } from '../support/testCompany';

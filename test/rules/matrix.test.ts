@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { COLLECTION_NAMES, PERMISSIONS, ROLES, type User } from '@eixo/domain';
-import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 
 import { adminFirestore } from '../../dev/admin';
 import { TestCompany } from '../support/testCompany';

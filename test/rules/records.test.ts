@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { doc, getDoc } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { adminFirestore } from '../../dev/admin';
 import { buildRecord } from '../../dev/seed/recordBuilders';

@@ -1,34 +1,36 @@
 import type { User } from '@eixo/domain';
-import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, type Firestore, serverTimestamp, setLogLevel, writeBatch } from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  type Firestore,
+  getFirestore,
+  serverTimestamp,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore/lite';
 
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
+import { FIREBASE_OPTIONS, LOOPBACK_HOST, PORTS } from '../../dev/environment';
 
-let environment: RulesTestEnvironment;
+// The Lite SDK sends each operation as one HTTP request. The full SDK's streams to the emulator
+// sometimes fail to open, which it reports as being offline instead of as the rules' answer.
 const clients = new Map<string, Firestore>();
 
-// The SDK logs each denied write, and most writes here are meant to be denied.
+// The SDK logs each denied request, and most requests here are meant to be denied.
 setLogLevel('silent');
-
-beforeAll(async () => {
-  environment = await initializeTestEnvironment({
-    projectId: PROJECT_ID,
-    firestore: { host: LOOPBACK_HOST, port: PORTS.firestore },
-  });
-});
-
-afterAll(() => environment.cleanup());
 
 /** A client whose token has `caller`'s company and role, or no token. */
 export function connectAs(caller: Pick<User, 'id' | 'companyId' | 'role'> | null): Firestore {
-  const key = JSON.stringify(caller);
-  if (!clients.has(key)) {
-    const context = caller
-      ? environment.authenticatedContext(caller.id, { companyId: caller.companyId, role: caller.role })
-      : environment.unauthenticatedContext();
-    clients.set(key, context.firestore());
+  const mockUserToken = caller
+    ? { sub: caller.id, companyId: caller.companyId, role: caller.role }
+    : undefined;
+  const name = JSON.stringify(mockUserToken ?? 'signedOut');
+  if (!clients.has(name)) {
+    const firestore = getFirestore(initializeApp(FIREBASE_OPTIONS, name));
+    connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken });
+    clients.set(name, firestore);
   }
-  return clients.get(key);
+  return clients.get(name);
 }
 
 export type RawWrite = [mode: 'set' | 'update', path: string, data: object];
