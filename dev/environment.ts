@@ -27,8 +27,10 @@ export function shiftPorts(offset: number): Ports {
   ) as Ports;
 }
 
-/** `EIXO_PORT_OFFSET` lets several checkouts run at once. A bundle infers it from the port that served it. */
-export const PORTS = shiftPorts(Number(process.env.EIXO_PORT_OFFSET ?? 0));
+/** `EIXO_PORT_OFFSET` lets several backends run at once. A bundle infers it from the port that served it. */
+export const PORT_OFFSET = Number(process.env.EIXO_PORT_OFFSET ?? 0);
+
+export const PORTS = shiftPorts(PORT_OFFSET);
 
 /** For every process that the dev scripts start. */
 export const DEV_VARIABLES = {

@@ -6,7 +6,7 @@ import { context } from 'esbuild';
 import which from 'which';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment';
-import { assertPortsFree, OUTPUT_DIRECTORY, respondsToHttp, ROOT_DIRECTORY, startService } from './processes';
+import { assertPortsFree, LOG_DIRECTORY, respondsToHttp, ROOT_DIRECTORY, startService } from './processes';
 
 /** The emulator starts a process per concurrent invocation, so a batch write would start its default of 50. */
 const MAX_PARALLEL_INVOCATIONS = '5';
@@ -53,7 +53,7 @@ function startEmulators(host: string): Promise<void> {
     tasks: { host: LOOPBACK_HOST, port: PORTS.tasks },
   });
   // The CLI reads ports only from a file, which must be in the directory that its paths are relative to.
-  const configFile = 'firebase.ports.local.json';
+  const configFile = `firebase.${PORTS.hub}.local.json`;
   writeFileSync(path.join(ROOT_DIRECTORY, configFile), JSON.stringify(config));
 
   // The CLI registers a running hub in the temporary directory, under the project id that every checkout shares.
@@ -73,7 +73,7 @@ function startEmulators(host: string): Promise<void> {
       'auth,firestore,functions',
     ],
     async () =>
-      readFileSync(path.join(OUTPUT_DIRECTORY, 'emulators.log'), 'utf8').includes('All emulators ready'),
+      readFileSync(path.join(LOG_DIRECTORY, 'emulators.log'), 'utf8').includes('All emulators ready'),
     {
       env: {
         ...process.env,

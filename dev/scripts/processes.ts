@@ -5,10 +5,12 @@ import { createServer } from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { DEV_VARIABLES, LOOPBACK_HOST } from '../environment';
+import { DEV_VARIABLES, LOOPBACK_HOST, PORT_OFFSET } from '../environment';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'output');
+
+/** Runs with different port offsets must not read each other's logs. */
+export const LOG_DIRECTORY = path.join(ROOT_DIRECTORY, 'output', PORT_OFFSET ? `offset-${PORT_OFFSET}` : '');
 
 const STARTUP_TIMEOUT_MS = 180_000;
 
@@ -28,15 +30,15 @@ export async function runCommand(command: string[], options: SpawnOptions = {}):
   if (exitCode !== 0) throw new Error(`${command[0]} exited with code ${exitCode}.`);
 }
 
-/** Starts `command` until the script ends, with its output in `output/<name>.log`, and waits for `isReady`. */
+/** Starts `command` until the script ends, with its output in `<name>.log` in `LOG_DIRECTORY`, and waits for `isReady`. */
 export async function startService(
   name: string,
   command: string[],
   isReady: () => Promise<boolean>,
   options: SpawnOptions = {},
 ): Promise<void> {
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const logFile = openSync(path.join(OUTPUT_DIRECTORY, `${name}.log`), 'w');
+  mkdirSync(LOG_DIRECTORY, { recursive: true });
+  const logFile = openSync(path.join(LOG_DIRECTORY, `${name}.log`), 'w');
   // Detached, so that Ctrl+C reaches the service once, through `stopServices`.
   const service = spawnCommand(command, { stdio: ['ignore', logFile, logFile], detached: true, ...options });
   services.add(service);
@@ -45,7 +47,7 @@ export async function startService(
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isReady().catch(() => false))) {
     if (!services.has(service) || Date.now() > deadline)
-      throw new Error(`${name} did not start. See output/${name}.log.`);
+      throw new Error(`${name} did not start. See ${name}.log in ${LOG_DIRECTORY}.`);
     await sleep(250);
   }
 }
