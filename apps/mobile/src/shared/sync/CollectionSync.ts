@@ -69,13 +69,17 @@ export class CollectionSync {
     }
 
     const { openFilters } = TABLES[this.name];
-    await Promise.all([
-      this.loadHistory({ maxPageCount: openFilters ? 1 : Infinity }),
-      ...(openFilters ?? []).map(([field, values]) =>
-        this.readPages([where(field, 'in', values)], (page) => this.storePage(page)),
-      ),
-    ]);
+    await this.loadHistory({ maxPageCount: openFilters ? 1 : Infinity });
+    if (!(await this.isHistoryComplete())) {
+      for (const [field, values] of openFilters ?? []) {
+        await this.readPages([where(field, 'in', values)], (page) => this.storePage(page));
+      }
+    }
     await this.storePage([], { [this.openKey]: true });
+  }
+
+  async isHistoryComplete(): Promise<boolean> {
+    return (await this.run.cache.readState<HistoryCursor>(this.historyKey)) === 'complete';
   }
 
   /** Continues from the newest record that is not cached yet towards the oldest. */
