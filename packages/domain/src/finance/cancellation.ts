@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { DomainError, idSchema } from '../core';
 import type { RecordTransaction } from '../records';
+import { listLoadReceivables } from './loadReceivables';
 import type { FinanceEntry } from './schemas';
 
 export const cancelEntryRequestSchema = z.object({ entryId: idSchema });
@@ -16,8 +17,20 @@ export async function cancelEntry(transaction: RecordTransaction, entryId: strin
   const entry = await transaction.get('financeEntries', entryId);
   if (entry.status === 'cancelled') return;
   if (entry.paidCents > 0) throw new DomainError('finance.hasPayments');
-  await transaction.update('financeEntries', entryId, { status: 'cancelled' });
   if (entry.source !== 'manual') await unlinkSource(transaction, entry);
+  await transaction.update('financeEntries', entryId, { status: 'cancelled' });
+}
+
+/** Cancels all of a load's `receivables` together, since billing it again covers the whole freight. */
+async function cancelLoadBilling(
+  transaction: RecordTransaction,
+  loadId: string,
+  receivables: readonly FinanceEntry[],
+): Promise<void> {
+  if (receivables.some(({ paidCents }) => paidCents > 0))
+    throw new DomainError('finance.instalmentHasPayments');
+  for (const { id } of receivables) await transaction.update('financeEntries', id, { status: 'cancelled' });
+  await transaction.update('loadCharges', loadId, { receivableId: null });
 }
 
 /** Cancels the balance and the withholding together, since a new settlement creates both again. */
@@ -38,9 +51,10 @@ export async function cancelTripSettlement(
 }
 
 async function unlinkSource(transaction: RecordTransaction, entry: FinanceEntry): Promise<void> {
-  const charge = entry.loadId === null ? null : await transaction.find('loadCharges', entry.loadId);
-  if (charge?.receivableId === entry.id) {
-    await transaction.update('loadCharges', charge.id, { receivableId: null });
+  if (entry.loadId !== null) {
+    const receivables = await listLoadReceivables(transaction, entry.loadId);
+    if (receivables.some(({ id }) => id === entry.id))
+      await cancelLoadBilling(transaction, entry.loadId, receivables);
   }
 
   const service =

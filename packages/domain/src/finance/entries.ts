@@ -38,6 +38,11 @@ export function sumAmountCents(items: readonly { amountCents: number }[]): numbe
   return items.reduce((totalCents, item) => totalCents + item.amountCents, 0);
 }
 
+/** Share `index` of `shareCount` that add up to `totalCents`. The first ones take the cents that do not divide. */
+export function getEqualShareCents(totalCents: number, shareCount: number, index: number): number {
+  return Math.floor(totalCents / shareCount) + Number(index < totalCents % shareCount);
+}
+
 export function isOpenEntry(entry: FinanceEntry): boolean {
   return entry.status === 'open' || entry.status === 'partial';
 }

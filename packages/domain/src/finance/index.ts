@@ -1,6 +1,7 @@
 export * from './cancellation';
 export * from './collection';
 export * from './entries';
+export * from './loadReceivables';
 export * from './payments';
 export * from './pix';
 export * from './saveEntry';

@@ -11,7 +11,7 @@ import {
   shortTextSchema,
 } from '../core';
 import { getChangedFields, type RecordTransaction } from '../records';
-import { buildEntryFields, getPaymentStatus } from './entries';
+import { buildEntryFields, getEqualShareCents, getPaymentStatus } from './entries';
 import { type FinanceEntry, financeEntrySchema } from './schemas';
 
 export const MAX_INSTALMENT_COUNT = 60;
@@ -60,14 +60,14 @@ export interface Instalment {
   dueDate: CalendarDate;
 }
 
-/** Monthly instalments that add up to `amountCents`. The first ones take the cents that do not divide. */
+/** Monthly instalments that add up to `amountCents`. */
 export function splitIntoInstalments({
   amountCents,
   dueDate,
   instalmentCount,
 }: Pick<EntryInput, 'amountCents' | 'dueDate' | 'instalmentCount'>): Instalment[] {
   return Array.from({ length: instalmentCount }, (_, index) => ({
-    amountCents: Math.floor(amountCents / instalmentCount) + Number(index < amountCents % instalmentCount),
+    amountCents: getEqualShareCents(amountCents, instalmentCount, index),
     dueDate: addCalendarMonths(dueDate, index),
   }));
 }

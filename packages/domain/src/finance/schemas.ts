@@ -56,6 +56,8 @@ export const financeEntrySchema = recordSchema.extend({
   lastPaymentId: idSchema.nullable(),
   lastPaymentDate: calendarDateSchema.nullable(),
   reminderAt: instantSchema.nullable(),
+  /** On the entry that `loadCharges.receivableId` names, when the load's freight is billed in instalments. */
+  laterInstalmentIds: z.array(idSchema).optional(),
 });
 export type FinanceEntry = z.infer<typeof financeEntrySchema>;
 

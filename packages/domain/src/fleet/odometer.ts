@@ -70,3 +70,17 @@ export async function updateOdometer(
   if (odometerKm < vehicle.odometerKm && !isCorrection) throw new DomainError('fleet.odometerDecrease');
   await transaction.update('vehicles', vehicleId, setOdometer(vehicle, odometerKm, date));
 }
+
+/** Nobody reads a trailer's odometer when its trip closes, so each of `trailerIds` advances by `distanceKm`. */
+export async function addTrailerDistance(
+  transaction: RecordTransaction,
+  trailerIds: readonly string[],
+  distanceKm: number,
+  date: CalendarDate,
+): Promise<void> {
+  const trailers = await Promise.all(trailerIds.map((id) => transaction.get('vehicles', id)));
+  for (const trailer of trailers) {
+    const odometerKm = trailer.odometerKm + Math.round(distanceKm);
+    await transaction.update('vehicles', trailer.id, advanceOdometer(trailer, odometerKm, date));
+  }
+}

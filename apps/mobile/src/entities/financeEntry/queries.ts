@@ -120,6 +120,22 @@ export const listDebtors = defineQuery(
   },
 );
 
+/** The receivables linked to a load that are not cancelled: its freight, then any extra charges. */
+export const listLoadEntries = defineQuery(
+  'listLoadEntries',
+  ['financeEntries'],
+  async (cache, loadId: string) => {
+    const entries = await cache.listRecords(
+      'financeEntries',
+      sql`WHERE load_id = ${loadId} AND +kind = 'receivable' AND status != 'cancelled' ORDER BY +due_date`,
+    );
+    return {
+      freightEntries: entries.filter(({ source }) => source === 'load'),
+      extraEntries: entries.filter(({ source }) => source !== 'load'),
+    };
+  },
+);
+
 export const listEntryPayments = defineQuery('listEntryPayments', ['payments'], (cache, entryId: string) =>
   cache.listRecords('payments', sql`WHERE entry_id = ${entryId} ORDER BY created_at DESC`),
 );

@@ -326,6 +326,7 @@ export const finance = {
     exceedsBalance: 'The payment is more than the open balance.',
     futurePaymentDate: 'Choose today or an earlier date.',
     hasPayments: 'An entry with payments cannot be cancelled. Reverse them, or write off the balance.',
+    instalmentHasPayments: 'Another instalment of this freight has payments. Reverse them first.',
     instalmentTooSmall: 'Each instalment needs at least one cent.',
     invalidPixKey: 'This is not a valid key of the chosen type.',
     mixedParties: 'Choose entries of one customer or supplier.',

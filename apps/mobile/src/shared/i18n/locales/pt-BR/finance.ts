@@ -328,6 +328,7 @@ export const finance: typeof english = {
     exceedsBalance: 'O pagamento é maior que o saldo em aberto.',
     futurePaymentDate: 'Escolha hoje ou uma data anterior.',
     hasPayments: 'Uma conta com pagamentos não pode ser cancelada. Estorne-os ou baixe o saldo.',
+    instalmentHasPayments: 'Outra parcela deste frete tem pagamentos. Estorne-os primeiro.',
     instalmentTooSmall: 'Cada parcela precisa de pelo menos um centavo.',
     invalidPixKey: 'Esta não é uma chave válida do tipo escolhido.',
     mixedParties: 'Escolha contas de um só cliente ou fornecedor.',
