@@ -1,10 +1,13 @@
 import { radii, spacing } from '@eixo/design-tokens';
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, createContext, type PropsWithChildren, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../i18n';
 import { defineStyles } from '../theme';
-import { Column, Icon, type IconName, Inline, Text, Touchable } from '../ui';
+import { Column, Icon, type IconName, Inline, Text, Touchable, useHasLargeText } from '../ui';
+
+/** A label that wrapped in a row would put its field out of line. */
+const IsInFieldRowContext = createContext(false);
 
 export interface FieldFrameProps {
   label: string;
@@ -26,7 +29,7 @@ export function FieldFrame({
   const getErrorMessage = useErrorMessage();
   return (
     <Column gap="xs">
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted" numberOfLines={use(IsInFieldRowContext) ? 1 : undefined}>
         {isOptional ? `${label} · ${t('common.optional')}` : label}
       </Text>
       {children}
@@ -43,12 +46,15 @@ export function FieldFrame({
   );
 }
 
-/** Fields side by side, in equal widths. */
+/** Fields side by side, in equal widths. Large text stacks them. */
 export function FieldRow({ children }: PropsWithChildren): ReactNode {
+  if (useHasLargeText()) return <Column>{children}</Column>;
   return (
-    <Inline align="flex-start">
-      {Children.map(children, (child) => child && <Column fill>{child}</Column>)}
-    </Inline>
+    <IsInFieldRowContext value>
+      <Inline align="flex-start">
+        {Children.map(children, (child) => child && <Column fill>{child}</Column>)}
+      </Inline>
+    </IsInFieldRowContext>
   );
 }
 
@@ -75,7 +81,7 @@ export function ButtonField({
         onPress={onPress}
         style={[styles.box, styles.padded, frame.errorCode !== undefined && styles.invalid]}
       >
-        <Text color={valueText ? 'text' : 'muted'} numberOfLines={1} fill>
+        <Text color={valueText ? 'text' : 'muted'} numberOfLines={use(IsInFieldRowContext) ? 1 : 2} fill>
           {valueText ?? t('common.select')}
         </Text>
         <Icon name={icon} size={18} color="muted" />
@@ -94,7 +100,7 @@ export const useFieldStyles = defineStyles((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.surface,
   },
-  padded: { paddingHorizontal: spacing.md, gap: spacing.sm },
+  padded: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, gap: spacing.sm },
   focused: { borderColor: palette.primary },
   invalid: { borderColor: palette.tones.danger.text },
 }));

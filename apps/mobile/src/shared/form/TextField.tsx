@@ -9,6 +9,9 @@ import { FieldFrame, type FieldFrameProps, useFieldStyles } from './FieldFrame';
 import { useFocusNextField } from './FieldOrder';
 import type { FieldProps } from './useZodForm';
 
+/** A longer number needs a smaller font to fit half of a narrow screen. */
+const MAX_FULL_SIZE_NUMBER_LENGTH = 12;
+
 export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   /** Shown inside the field, such as `km`. */
   unit?: string;
@@ -36,6 +39,8 @@ export function Input({
   const inputRef = useRef<TextInput>(null);
   const focusNextField = useFocusNextField(inputRef);
   const [isFocused, setIsFocused] = useState(false);
+  const isLongNumber =
+    props.inputMode === 'decimal' && (props.value?.length ?? 0) > MAX_FULL_SIZE_NUMBER_LENGTH;
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   return (
@@ -68,7 +73,12 @@ export function Input({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            unit !== undefined && styles.beforeUnit,
+            isLongNumber && styles.longNumber,
+          ]}
         />
         {unit && (
           <Text variant="detail" color="muted" style={styles.unit}>
@@ -130,6 +140,8 @@ const useStyles = defineStyles((palette) => ({
     color: palette.text,
   },
   multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  beforeUnit: { paddingRight: spacing.xs },
+  longNumber: { fontSize: 14 },
   readOnly: { backgroundColor: palette.surfaceVariant },
   unit: { paddingRight: spacing.md },
 }));

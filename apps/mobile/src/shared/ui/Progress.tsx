@@ -28,6 +28,7 @@ export function Stepper({ labels, currentIndex }: { labels: string[]; currentInd
           <ProgressBar progress={index <= currentIndex ? 1 : 0} />
           <Text
             variant="caption"
+            maxFontSizeMultiplier={1.1}
             weight={index === currentIndex ? 'semibold' : 'medium'}
             color={index === currentIndex ? 'text' : 'muted'}
           >

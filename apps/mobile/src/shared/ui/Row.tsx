@@ -20,6 +20,11 @@ export interface RowProps {
   onPress?(): void;
 }
 
+/** An amount, a date or a code has no ordinary space, and breaks inside the word when its width is limited. */
+function isWrappable(text: string): boolean {
+  return text.includes(' ');
+}
+
 export function Row({
   title,
   subtitle,
@@ -35,17 +40,23 @@ export function Row({
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <Column gap="none" fill>
-        <Text variant="detail" weight="semibold" color={titleColor} numberOfLines={2}>
+        <Text variant="detail" weight="semibold" color={titleColor} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={3}>
+          <Text variant="caption" color="muted">
             {subtitle}
           </Text>
         ) : null}
       </Column>
       {isTrailingText ? (
-        <Text variant="detail" color="muted" align="right" numberOfLines={1} style={styles.trailingText}>
+        <Text
+          variant="detail"
+          color="muted"
+          align="right"
+          numberOfLines={2}
+          style={isWrappable(trailing) && styles.trailingText}
+        >
           {trailing}
         </Text>
       ) : (
@@ -73,15 +84,22 @@ interface ValueRowProps {
   isEmphasized?: boolean;
 }
 
-/** A label and its value on one line of a card. */
+/** A label and its value on one line of a card. A value that cannot wrap moves below a label that leaves it no room. */
 export function ValueRow({ label, value, color, isEmphasized }: ValueRowProps): ReactNode {
+  const isValueWrappable = isWrappable(value);
   return (
-    <Inline gap="lg" align={isEmphasized ? 'center' : 'flex-start'} justify="space-between">
+    <Inline
+      align={isEmphasized ? 'center' : 'flex-start'}
+      justify="flex-end"
+      wrap={!isValueWrappable}
+      gap="none"
+      style={styles.valueRow}
+    >
       <Text
         variant={isEmphasized ? 'body' : 'detail'}
         weight={isEmphasized ? 'semibold' : 'regular'}
         color={isEmphasized ? 'text' : 'muted'}
-        style={styles.valueLabel}
+        style={[styles.valueLabel, isValueWrappable && styles.narrowValueLabel]}
       >
         {label}
       </Text>
@@ -91,7 +109,7 @@ export function ValueRow({ label, value, color, isEmphasized }: ValueRowProps): 
         color={color}
         align="right"
         tabular
-        style={styles.value}
+        style={isValueWrappable && styles.wrappableValue}
       >
         {value}
       </Text>
@@ -102,6 +120,8 @@ export function ValueRow({ label, value, color, isEmphasized }: ValueRowProps): 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   trailingText: { maxWidth: '45%' },
-  valueLabel: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  value: { maxWidth: '65%' },
+  valueRow: { columnGap: spacing.lg },
+  valueLabel: { flexGrow: 1, flexShrink: 1 },
+  narrowValueLabel: { flexBasis: 0 },
+  wrappableValue: { maxWidth: '60%' },
 });

@@ -38,6 +38,8 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
   /** Takes the remaining width of an `Inline`. */
   fill?: boolean;
+  /** Stays on one line and shrinks until it fits, for an amount that must be read whole. */
+  fitsWidth?: boolean;
 }
 
 export function Text({
@@ -47,12 +49,14 @@ export function Text({
   align,
   tabular,
   fill,
+  fitsWidth,
   style,
   ...props
 }: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...(fitsWidth && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       {...props}
       style={[
         typeScale[variant],

@@ -1,9 +1,18 @@
 import { spacing, summaryColors } from '@eixo/design-tokens';
 import { type ReactNode, use } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { usePalette } from '../theme';
-import { SummaryContext } from './Text';
+import { MAX_FONT_SCALE, SummaryContext } from './Text';
+
+/** The least window width, divided by the font scale, at which two columns of text fit. */
+const MIN_TWO_COLUMN_WIDTH = 330;
+
+/** Whether the user's text size leaves too little room for content side by side, which should then be stacked. */
+export function useHasLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.min(fontScale, MAX_FONT_SCALE) < MIN_TWO_COLUMN_WIDTH;
+}
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';

@@ -36,7 +36,7 @@ export function ReceivablesSummary(): ReactNode {
           </Text>
           <Icon name="chevron-forward" size={18} />
         </Inline>
-        <Text variant="display">
+        <Text variant="display" fitsWidth>
           {formatTotal(receivables && receivables.overdue.cents + receivables.dueToday.cents)}
         </Text>
       </Column>

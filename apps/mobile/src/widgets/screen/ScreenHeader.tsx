@@ -31,7 +31,7 @@ export function ScreenHeader({ title, isTab, headerContent, headerActions }: Scr
               role="heading"
               variant={isTab ? 'headline' : 'title'}
               align={isTab ? 'left' : 'center'}
-              numberOfLines={1}
+              fitsWidth
             >
               {title}
             </Text>

@@ -31,6 +31,7 @@ export const common = {
   deletedUser: 'Deleted user',
   loading: 'Loading',
   none: 'None',
+  reason: 'Reason',
   optional: 'optional',
   saved: 'Saved',
   select: 'Select',

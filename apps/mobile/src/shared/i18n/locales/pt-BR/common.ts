@@ -33,6 +33,7 @@ export const common: typeof english = {
   deletedUser: 'Usuário excluído',
   loading: 'Carregando',
   none: 'Nenhum',
+  reason: 'Motivo',
   optional: 'opcional',
   saved: 'Salvo',
   select: 'Selecionar',
