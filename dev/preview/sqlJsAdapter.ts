@@ -11,6 +11,21 @@ const SAVE_DELAY_MS = 100;
 
 const sqlJs = initSqlJs({ locateFile: () => '/sql-wasm.wasm' });
 
+let pendingFault: Promise<void> | undefined;
+let endFault = (): void => {};
+
+/** Makes every statement wait or fail until the next call. `null` runs the waiting ones. */
+export function setDatabaseFault(fault: 'hang' | 'fail' | null): void {
+  endFault();
+  pendingFault = new Promise((resolve, reject) => {
+    if (fault === 'hang') endFault = resolve;
+    else if (fault === 'fail') reject(new Error('disk I/O error'));
+    else resolve();
+  });
+  // No statement may be waiting for the rejection yet.
+  pendingFault.catch(() => undefined);
+}
+
 /** The three adapter methods that `SqlDatabase` calls, on sql.js. The file is kept in IndexedDB per schema. */
 export function createSqlJsAdapter({ dbName, schema }: DatabaseOptions): DatabaseAdapter {
   const schemaSql = encodeSchema(schema);
@@ -33,10 +48,12 @@ export function createSqlJsAdapter({ dbName, schema }: DatabaseOptions): Databas
     callback: ResultCallback<Value>,
     work: (database: Database) => Value | Promise<Value>,
   ): void {
-    opening.then(work).then(
-      (value) => callback({ value }),
-      (error: Error) => callback({ error }),
-    );
+    Promise.all([opening, pendingFault])
+      .then(([database]) => work(database))
+      .then(
+        (value) => callback({ value }),
+        (error: Error) => callback({ error }),
+      );
   }
 
   const adapter = {

@@ -1,6 +1,7 @@
 import { createFakeLocation, type FakeLocation } from '../../test/fakes/device/fakeLocation';
 import { browserCapture, pickPhoto } from './browserCapture';
 import { browserConnectivity } from './browserConnectivity';
+import { setDatabaseFault } from './sqlJsAdapter';
 
 export const browserLocation = createFakeLocation();
 
@@ -10,6 +11,7 @@ export const standIns = {
   isScanning: browserCapture.isScanning,
   pickPhoto,
   setCameraPermission: browserCapture.setCameraPermission,
+  setDatabaseFault,
   setOnline: browserConnectivity.setOnline,
   setLocationResult: (result: FakeLocation['result']): void => void (browserLocation.result = result),
 };
