@@ -39,6 +39,30 @@ test('the first sync loads every page of records that share one timestamp', asyn
   expect(await countPayments(cache)).toBe(450);
 });
 
+test('the first sync opens the screens before it reads any history', async () => {
+  const company = await TestCompany.create();
+  await addPayments(company, 5, getYesterday());
+  const storeDocuments = jest.spyOn(CacheDatabase.prototype, 'storeDocuments');
+
+  await openWorkspace(company.manager);
+
+  const steps = storeDocuments.mock.calls.flatMap(([collection, documents, { state }]) => {
+    if (state?.status) return [state.status.isHistoryComplete ? 'complete' : 'open'];
+    return collection === 'payments' && documents.length > 0 ? ['history'] : [];
+  });
+  expect(steps).toEqual(['open', 'history', 'complete']);
+});
+
+test('the first sync loads every page of a collection that has no history', async () => {
+  const company = await TestCompany.create();
+  const customers = Array.from({ length: 110 }, () => buildRecord('customers', company.id));
+  await writeRecords({ customers }, getYesterday);
+
+  const { cache } = await openWorkspace(company.manager);
+
+  expect(await cache.listRecords('customers')).toHaveLength(110);
+});
+
 test("a colleague's change reaches an open phone", async () => {
   const company = await TestCompany.create();
   const { cache } = await openWorkspace(company.manager);

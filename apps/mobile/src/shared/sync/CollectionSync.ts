@@ -1,13 +1,7 @@
 import {
-  collection,
   documentId,
-  type Firestore,
-  getDocsFromServer,
-  limit,
   onSnapshot,
   orderBy,
-  type Query,
-  query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
   startAfter,
@@ -17,9 +11,7 @@ import {
 
 import { type CacheDatabase, type CachedCollection, TABLES, type VersionedDocument } from '../database';
 import { readSnapshot } from '../firebase';
-
-/** Larger pages stall the JavaScript thread while the SDK decodes them. */
-const PAGE_SIZE = 200;
+import type { PageReader } from './PageReader';
 
 /** `updatedAt` is a request time, so a write can commit after one with a later timestamp. */
 export const CURSOR_OVERLAP_MS = 60_000;
@@ -27,17 +19,18 @@ export const CURSOR_OVERLAP_MS = 60_000;
 /** How many documents the next start may read again before a restart is worth its cost. */
 const MAX_REREAD_COUNT = 2;
 
-const HISTORY_PAGES_PER_NOTIFICATION = 10;
+const HISTORY_PAGES_PER_NOTIFICATION = 20;
 
-type HistoryCursor = { seconds: number; nanoseconds: number; id: string } | 'complete';
+type HistoryPosition = { seconds: number; nanoseconds: number; id: string };
+type HistoryCursor = HistoryPosition | 'complete';
 
 export interface SyncRun {
-  firestore: Firestore;
+  reader: PageReader;
   cache: CacheDatabase;
-  companyId: string;
   signal: AbortSignal;
   /** Never later than the server's clock, and independent of the phone's. */
   getServerTimeMs(): number;
+  onHistoryPage(recordCount: number): void;
   onError(error: unknown): void;
 }
 
@@ -58,9 +51,9 @@ export class CollectionSync {
     this.openKey = `${name}.open`;
   }
 
-  /** The first sync's open records and most recent page. Does nothing once it has completed. */
+  /** The first sync's open records. Does nothing once it has completed. */
   async loadOpenRecords(): Promise<void> {
-    const { cache } = this.run;
+    const { cache, reader } = this.run;
     if (await cache.readState(this.openKey)) return;
 
     // The live cursor is fixed before the first read, so a change during the first sync is not missed.
@@ -69,46 +62,33 @@ export class CollectionSync {
     }
 
     const { openFilters } = TABLES[this.name];
-    await this.loadHistory({ maxPageCount: openFilters ? 1 : Infinity });
-    if (!(await this.isHistoryComplete())) {
-      for (const [field, values] of openFilters ?? []) {
-        await this.readPages([where(field, 'in', values)], (page) => this.storePage(page));
-      }
-    }
-    await this.storePage([], { [this.openKey]: true });
+    const selections = openFilters?.map(([field, values]) => [where(field, 'in', values)]) ?? [[]];
+    await Promise.all(
+      selections.map((constraints) =>
+        reader.readAllPages(this.name, constraints, ({ documents }) => this.storePage(documents)),
+      ),
+    );
+    await this.storePage([], {
+      [this.openKey]: true,
+      ...(!openFilters && { [this.historyKey]: 'complete' }),
+    });
   }
 
-  async isHistoryComplete(): Promise<boolean> {
-    return (await this.run.cache.readState<HistoryCursor>(this.historyKey)) === 'complete';
+  /** The first page of the history. Does nothing once it is cached. */
+  async loadNewestRecords(): Promise<void> {
+    if (await this.run.cache.readState(this.historyKey)) return;
+    await this.loadHistoryPage(null);
+    this.run.cache.notifyChange(this.name);
   }
 
-  /** Continues from the newest record that is not cached yet towards the oldest. */
-  async loadHistory({
-    maxPageCount = Infinity,
-    onPage,
-  }: {
-    maxPageCount?: number;
-    onPage?(recordCount: number): void;
-  }): Promise<void> {
+  /** Continues from the newest record that is not cached yet to the oldest. */
+  async loadHistory(): Promise<void> {
     const { cache } = this.run;
     let cursor = await cache.readState<HistoryCursor>(this.historyKey);
-
-    for (let pageCount = 1; cursor !== 'complete' && pageCount <= maxPageCount; pageCount++) {
-      const page: QueryDocumentSnapshot[] = await this.readPage([
-        orderBy('updatedAt', 'desc'),
-        orderBy(documentId(), 'desc'),
-        ...(cursor ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)] : []),
-      ]);
-      const lastDocument = page[PAGE_SIZE - 1];
-      cursor = lastDocument ? toHistoryCursor(lastDocument) : 'complete';
-
-      await cache.storeDocuments(this.name, toVersionedDocuments(page), {
-        state: { [this.historyKey]: cursor },
-        notify: false,
-      });
-      if (cursor === 'complete' || pageCount % HISTORY_PAGES_PER_NOTIFICATION === 1)
+    for (let pageCount = 1; cursor !== 'complete'; pageCount++) {
+      cursor = await this.loadHistoryPage(cursor);
+      if (cursor === 'complete' || pageCount % HISTORY_PAGES_PER_NOTIFICATION === 0)
         cache.notifyChange(this.name);
-      onPage?.(page.length);
     }
   }
 
@@ -118,24 +98,27 @@ export class CollectionSync {
     const storedCursorMs = (await this.run.cache.readState<number>(this.liveKey)) ?? 0;
     const caughtUpCursorMs = Math.max(storedCursorMs, this.run.getServerTimeMs() - CURSOR_OVERLAP_MS);
 
-    await this.readPages(selectChangesAfter(storedCursorMs), (page) => {
-      const lastDocument = page[PAGE_SIZE - 1];
-      // The next page can start with documents that have the same timestamp as this page's last.
-      const pageCursorMs = lastDocument ? getUpdatedAtMs(lastDocument) - 1 : Infinity;
-      return this.storePage(page, { [this.liveKey]: Math.min(pageCursorMs, caughtUpCursorMs) });
-    });
+    await this.run.reader.readAllPages(
+      this.name,
+      selectChangesAfter(storedCursorMs),
+      ({ documents, nextPageAfter }) => {
+        // The next page can start with documents that have the same timestamp as this page's last.
+        const pageCursorMs = nextPageAfter ? getUpdatedAtMs(nextPageAfter) - 1 : Infinity;
+        return this.storePage(documents, { [this.liveKey]: Math.min(pageCursorMs, caughtUpCursorMs) });
+      },
+    );
     this.listenForChanges(caughtUpCursorMs);
   }
 
   private listenForChanges(initialCursorMs: number): void {
-    const { signal, onError } = this.run;
+    const { reader, signal, onError } = this.run;
     if (signal.aborted) return;
     let cursorMs = initialCursorMs;
     let restartTimer: ReturnType<typeof setTimeout> | undefined;
     const restart = (): void => void this.followChanges().catch(onError);
 
     const unsubscribe = onSnapshot(
-      this.buildQuery(selectChangesAfter(initialCursorMs)),
+      reader.buildQuery(this.name, selectChangesAfter(initialCursorMs)),
       { includeMetadataChanges: true },
       (snapshot) => {
         const changedDocuments = snapshot
@@ -161,42 +144,27 @@ export class CollectionSync {
     };
   }
 
-  private async readPages(
-    constraints: QueryConstraint[],
-    storePage: (page: QueryDocumentSnapshot[]) => Promise<void>,
+  /** Resolves with the cursor of the next page. */
+  private async loadHistoryPage(position: HistoryPosition | null): Promise<HistoryCursor> {
+    const { documents, nextPageAfter } = await this.run.reader.readPage(this.name, [
+      orderBy('updatedAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+      ...(position ? [startAfter(new Timestamp(position.seconds, position.nanoseconds), position.id)] : []),
+    ]);
+    const cursor = nextPageAfter ? toHistoryPosition(nextPageAfter) : 'complete';
+    await this.storePage(documents, { [this.historyKey]: cursor }, { notify: false });
+    this.run.onHistoryPage(documents.length);
+    return cursor;
+  }
+
+  private async storePage(
+    documents: QueryDocumentSnapshot[],
+    state?: Record<string, unknown>,
+    { notify = true } = {},
   ): Promise<void> {
-    let lastDocument: QueryDocumentSnapshot | undefined;
-    do {
-      const page = await this.readPage(
-        lastDocument ? [...constraints, startAfter(lastDocument)] : constraints,
-      );
-      await storePage(page);
-      lastDocument = page[PAGE_SIZE - 1];
-    } while (lastDocument);
-  }
-
-  private async readPage(constraints: QueryConstraint[]): Promise<QueryDocumentSnapshot[]> {
-    const { docs } = await getDocsFromServer(this.buildQuery([...constraints, limit(PAGE_SIZE)]));
-    this.assertRunning();
-    return docs;
-  }
-
-  private async storePage(page: QueryDocumentSnapshot[], state?: Record<string, unknown>): Promise<void> {
-    this.assertRunning();
-    await this.run.cache.storeDocuments(this.name, toVersionedDocuments(page), { state });
-  }
-
-  /** A cursor stored by an aborted run could describe a cache that has been reset since. */
-  private assertRunning(): void {
+    // A cursor stored by an aborted run could describe a cache that has been reset since.
     if (this.run.signal.aborted) throw new Error(`The sync of ${this.name} was aborted.`);
-  }
-
-  private buildQuery(constraints: QueryConstraint[]): Query {
-    return query(
-      collection(this.run.firestore, this.name),
-      where('companyId', '==', this.run.companyId),
-      ...constraints,
-    );
+    await this.run.cache.storeDocuments(this.name, toVersionedDocuments(documents), { state, notify });
   }
 }
 
@@ -209,7 +177,7 @@ function getUpdatedAtMs(snapshot: QueryDocumentSnapshot): number {
   return Math.floor(updatedAt.toMillis());
 }
 
-function toHistoryCursor(snapshot: QueryDocumentSnapshot): HistoryCursor {
+function toHistoryPosition(snapshot: QueryDocumentSnapshot): HistoryPosition {
   const { seconds, nanoseconds }: Timestamp = snapshot.get('updatedAt');
   return { seconds, nanoseconds, id: snapshot.id };
 }

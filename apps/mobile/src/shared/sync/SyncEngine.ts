@@ -12,6 +12,7 @@ import {
 import { readSnapshot, refreshToken, sendRequest, toDomainError } from '../firebase';
 import type { DataServices } from '../services/services';
 import { CollectionSync, type SyncRun } from './CollectionSync';
+import { PageReader } from './PageReader';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -105,10 +106,11 @@ export class SyncEngine {
     const tokenIssuedAtMs = await refreshToken(this.services, this.member);
     const tokenReceivedAt = performance.now();
     const run: SyncRun = {
-      firestore: this.services.firebase.firestore,
+      reader: new PageReader(this.services.firebase.firestore, this.member.companyId),
       cache: this.cache,
-      companyId: this.member.companyId,
       signal,
+      onHistoryPage: (recordCount) =>
+        this.status.setState((status) => ({ historyRecordCount: status.historyRecordCount + recordCount })),
       onError,
       getServerTimeMs: () => tokenIssuedAtMs + Math.floor(performance.now() - tokenReceivedAt),
     };
@@ -127,11 +129,10 @@ export class SyncEngine {
   }
 
   private async loadHistory(signal: AbortSignal, collectionSyncs: CollectionSync[]): Promise<void> {
-    const onPage = (recordCount: number): void =>
-      this.status.setState((status) => ({ historyRecordCount: status.historyRecordCount + recordCount }));
+    for (const collectionSync of collectionSyncs) await collectionSync.loadNewestRecords();
     // A checker works only on open loads.
     if (this.member.role !== 'checker') {
-      for (const collectionSync of collectionSyncs) await collectionSync.loadHistory({ onPage });
+      for (const collectionSync of collectionSyncs) await collectionSync.loadHistory();
     }
     await this.saveStatus(signal, { isHistoryComplete: true });
   }
