@@ -97,6 +97,20 @@ test('a failed item is retried without any event', async () => {
   expect(calls).toEqual(['first', 'first', 'second']);
 });
 
+test('photos that the server no longer has are uploaded again', async () => {
+  const { outbox, photos, calls, failures, enqueue, reconnect } = await createPhone();
+  const photoPath = await photos.savePhoto('photo');
+  const photoId = photoPath.replace('photos/', '');
+  failures.check = new DomainError('common.timeout');
+  await enqueue('check', 'load', [photoPath]);
+  await reconnect();
+  failures.check = new DomainError('conferences.photoNotUploaded');
+  await outbox.flush();
+  delete failures.check;
+  await outbox.flush();
+  expect(calls).toEqual([photoId, 'check', 'check', photoId, 'check']);
+});
+
 test('a refused item keeps its reason across a restart and blocks no other item', async () => {
   const { calls, failures, enqueue, reconnect, startOutbox } = await createPhone();
   failures.first = new DomainError('common.notFound');

@@ -130,6 +130,9 @@ export class Outbox {
     } catch (cause) {
       if (this.isStopped) return;
       const error = toDomainError(cause);
+      // The server deletes a photo that no record has listed for days, so earlier uploads can be gone.
+      if (error.code === 'conferences.photoNotUploaded' && item.uploadedPhotoCount > 0)
+        return await this.updateItem(id, { uploadedPhotoCount: 0 });
       const status = isRetryable(error) ? 'pending' : 'refused';
       await this.updateItem(id, { status, error: { code: error.code, params: error.params } });
     } finally {
