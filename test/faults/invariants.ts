@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { canRead, isLiveTaxDocument } from '@eixo/domain';
+import { canRead, getPhotoId, isLiveTaxDocument } from '@eixo/domain';
 
 import { CACHED_COLLECTIONS } from '@/shared/database';
 
+import { adminFirestore } from '../../dev/admin';
 import type { TestCompany } from '../support/testCompany';
-import type { SimulatedCompany } from './operations';
+import type { Operation, SimulatedCompany } from './operations';
 import type { SimulatedPhone } from './SimulatedPhone';
 
 const CONVERGENCE_TIMEOUT_MS = 60_000;
@@ -68,10 +69,17 @@ export async function assertConvergence({ server, phones }: SimulatedCompany): P
     await waitForAssertion(() => assertCacheMatchesServer(phone, server));
 }
 
+export async function assertStored({ server }: SimulatedCompany, { name, record }: Operation): Promise<void> {
+  if (!record) return;
+  const snapshot = await adminFirestore.collection(record.collection).doc(record.id).get();
+  for (const [field, value] of Object.entries({ companyId: server.id, ...record.fields }))
+    assert.equal(snapshot.get(field), value, `"${name}" was acknowledged, but ${field} is not ${value}.`);
+}
+
 export async function assertServerInvariants({ server }: SimulatedCompany): Promise<void> {
-  const [entries, payments, loads, trips, documents] = await Promise.all(
-    ['financeEntries', 'payments', 'loads', 'trips', 'taxDocuments'].map((collection) =>
-      server.list(collection),
+  const [entries, payments, loads, trips, documents, conferences, photos] = await Promise.all(
+    ['financeEntries', 'payments', 'loads', 'trips', 'taxDocuments', 'conferences', 'photos'].map(
+      (collection) => server.list(collection),
     ),
   );
 
@@ -102,6 +110,18 @@ export async function assertServerInvariants({ server }: SimulatedCompany): Prom
     const tripIds = trips.filter(({ loadIds }) => loadIds.includes(load.id)).map(({ id }) => id);
     assert.equal(tripIds.join(), load.trip?.id ?? '', `Load ${load.id} is on the trips [${tripIds}].`);
   }
+
+  assert.equal(
+    photos
+      .map(({ id }) => id)
+      .sort()
+      .join(),
+    conferences
+      .flatMap(({ photoPaths }) => photoPaths.map(getPhotoId))
+      .sort()
+      .join(),
+    'The stored photos are not those that the checks list.',
+  );
 
   // The loads of the set-up have numbers from 900.
   for (const records of [documents, loads.filter(({ number }) => number < 900)]) {

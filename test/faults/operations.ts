@@ -16,6 +16,7 @@ import { createDraft } from '@/features/conferences/model/draft';
 import type { Workspace } from '@/shared/session/Workspace';
 
 import { adminFirestore } from '../../dev/admin';
+import { TEST_JPEG_BASE64 } from '../fakes/device/fakeCapture';
 import { setGatewayReply } from '../fakes/gatewayReplies';
 import { getRelativeDate, type TestCompany } from '../support/testCompany';
 import type { SimulatedPhone } from './SimulatedPhone';
@@ -35,8 +36,8 @@ export interface Operation {
   name: string;
   phone: SimulatedPhone;
   run(workspace: Workspace): Promise<unknown>;
-  /** The record that must exist exactly when the action was acknowledged. */
-  record?: { collection: CollectionName; id: string };
+  /** The record that must exist, with these `fields`, once the action is acknowledged. */
+  record?: { collection: CollectionName; id: string; fields?: object };
   /** The refusals that the action may meet without a fault. */
   allowedRefusals?: RegExp;
 }
@@ -67,7 +68,7 @@ const recordPayment: OperationBuilder = (company, random) => {
   return {
     name: 'record a payment',
     phone: pickOfficePhone(company, random),
-    record: { collection: 'payments', id: payment.paymentId },
+    record: { collection: 'payments', id: payment.paymentId, fields: { amountCents: payment.amountCents } },
     run: (workspace) => workspace.write((transaction) => applyPayment(transaction, payment)),
   };
 };
@@ -104,6 +105,7 @@ const assignLoad: OperationBuilder = (company, random) => {
   return {
     name: 'add a load to a trip',
     phone: pickOfficePhone(company, random),
+    record: { collection: 'loads', id: command.loadIds[0], fields: { 'trip.id': command.tripId } },
     allowedRefusals: /^trips\./,
     run: (workspace) => workspace.call('runTripCommand', command),
   };
@@ -120,7 +122,11 @@ const checkLoad: OperationBuilder = ({ loads, phones: { checker } }, random) => 
     name: 'check a load',
     phone: checker,
     record: { collection: 'conferences', id: draft.id },
-    run: (workspace) => queueConference(workspace, { draft, result: 'ok', load, checker: checker.user }),
+    run: async (workspace) => {
+      const photoPaths = [await workspace.photos.savePhoto(TEST_JPEG_BASE64)];
+      const check = { draft: { ...draft, photoPaths }, result: 'ok', load, checker: checker.user };
+      await queueConference(workspace, check);
+    },
   };
 };
 

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { setLogLevel } from 'firebase/firestore';
 
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
 import { runCleanups } from '../support/cleanups';
 import { runSimulation } from './runSimulation';
 
@@ -13,6 +14,12 @@ const { values: options } = parseArgs({
 
 // The SDK logs each injected disconnection.
 setLogLevel('silent');
+
+/** The emulator scans a whole collection for each query, so the companies of earlier runs would slow the next. */
+async function deleteAllDocuments(): Promise<void> {
+  const documentsPath = `emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  await fetch(`http://${LOOPBACK_HOST}:${PORTS.firestore}/${documentsPath}`, { method: 'DELETE' });
+}
 
 async function runSimulations(runCount: number, firstSeed: number): Promise<void> {
   let failureCount = 0;
@@ -25,6 +32,7 @@ async function runSimulations(runCount: number, firstSeed: number): Promise<void
       console.error(`${error.message}\nReplay: npm run test:faults -- --runs 1 --seed ${seed}`);
     }
     await runCleanups();
+    await deleteAllDocuments();
   }
   console.log(`${runCount - failureCount} passed, ${failureCount} failed`);
   process.exit(failureCount > 0 ? 1 : 0);

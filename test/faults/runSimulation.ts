@@ -6,7 +6,7 @@ import { isRetryable, toDomainError } from '@/shared/firebase';
 
 import { TestCompany } from '../support/testCompany';
 import { NETWORK_FAULTS } from './FaultyNetwork';
-import { assertConvergence, assertServerInvariants } from './invariants';
+import { assertConvergence, assertServerInvariants, assertStored } from './invariants';
 import { type Operation, pickOperation, type SimulatedCompany } from './operations';
 import { SimulatedPhone } from './SimulatedPhone';
 
@@ -113,13 +113,7 @@ export async function runSimulation(seed: number): Promise<void> {
         refusal === null || operation.allowedRefusals?.test(refusal),
         `"${operation.name}" was refused with ${refusal}.`,
       );
-      if (!operation.record) continue;
-      const record = await company.server.read(operation.record.collection, operation.record.id);
-      assert.equal(
-        record?.companyId,
-        company.server.id,
-        `"${operation.name}" was acknowledged but not stored.`,
-      );
+      if (refusal === null) await assertStored(company, operation);
     }
   } catch (error) {
     const steps = outcomes.map(
