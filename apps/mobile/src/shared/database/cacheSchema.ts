@@ -12,7 +12,7 @@ import * as team from './tables/team';
 import * as trips from './tables/trips';
 
 /** Increase it with every released change to a table: WatermelonDB then erases the cache and sync refills it. */
-const CACHE_SCHEMA_VERSION = 1;
+const CACHE_SCHEMA_VERSION = 2;
 
 const definitions = {
   ...team,
