@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { TestCompany } from '../support/testCompany';
@@ -22,6 +23,32 @@ test('a save that fails offline keeps the form, and succeeds after a reconnect',
 
   await screen.findByText('Open balance');
   expect(await company.list('customers')).toMatchObject([{ name: 'Grãos do Vale', taxId: '12345678000195' }]);
+});
+
+test('a name of 201 characters is refused beside its field, until it is shortened to 200', async () => {
+  const company = await TestCompany.create();
+  await renderApp(company.manager, '/customers/new');
+  await fillCustomerForm();
+  await fillField('Name', 'a'.repeat(201));
+  await pressButton('Save customer');
+  await screen.findByText('Use at most 200 characters.');
+  await screen.findByText('Check the marked fields.');
+
+  await fillField('Name', 'a'.repeat(200));
+
+  await waitFor(() => expect(screen.queryAllByRole('alert')).toHaveLength(0));
+  expect(screen.queryByText('Check the marked fields.')).toBeNull();
+});
+
+test("a driver's phone number opens the dialer", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const company = await TestCompany.create();
+  const driver = await company.add('drivers', { phone: '(19) 99555-0101' });
+  await renderApp(company.manager, `/drivers/${driver.id}`);
+
+  await pressButton(/99555-0101/);
+
+  await waitFor(() => expect(openUrl).toHaveBeenCalledWith('tel:19995550101'));
 });
 
 test('leaving a changed form asks first', async () => {

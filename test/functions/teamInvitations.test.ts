@@ -7,7 +7,7 @@ import { adminAuth, adminFirestore } from '../../dev/admin';
 import { connectAs, isAllowed } from '../rules/rulesSupport';
 import { callFunctionAs } from '../support/callFunctionAs';
 import { buildInvitationRequest, createAccount, inviteUser } from '../support/teamSupport';
-import { TestCompany } from '../support/testCompany';
+import { getRelativeDate, TestCompany } from '../support/testCompany';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
@@ -77,6 +77,19 @@ describe('sendInvitation', () => {
     });
   });
 
+  test("a company's 500th e-mail of a day is sent, and the next is refused", async () => {
+    await adminFirestore.doc(`mailQuotas/${company.id}`).set({ date: getRelativeDate(), messageCount: 499 });
+    const send = jest.fn();
+
+    const invitations = [await inviteUser(company, {}, { send }), await inviteUser(company, {}, { send })];
+
+    expect(invitations.map(({ mailError }) => mailError)).toEqual([
+      null,
+      { code: 'common.mailLimitReached', params: { limit: 500 } },
+    ]);
+    expect(send).toHaveBeenCalledTimes(1);
+  });
+
   test('a resend replaces the code', async () => {
     const { id, email, code: oldCode } = await inviteUser(company);
     const { code } = await inviteUser(company, { id, email });
@@ -144,6 +157,14 @@ describe('acceptInvitation', () => {
     await expect(acceptInvitation({ id: randomUUID(), email }, code)).rejects.toMatchObject({
       code: 'auth.invitationUsed',
     });
+  });
+
+  test('accepts a code in the last minute of its 7 days', async () => {
+    const { email, code } = await inviteUser(company);
+
+    const result = await acceptInvitation(await createAccount(email), code, 7 * DAY_MS - MINUTE_MS);
+
+    expect(result).toEqual({ companyId: company.id });
   });
 
   test('refuses a code after 7 days', async () => {

@@ -50,6 +50,15 @@ describe('createCompany', () => {
     expect(await callFunctionAs(account, 'createCompany', request)).toEqual(firstResult);
   });
 
+  test('takes a name of 200 characters and refuses one of 201', async () => {
+    const account = await createAccount();
+    const createCompany = (nameLength) =>
+      callFunctionAs(account, 'createCompany', { ...request, companyName: 'a'.repeat(nameLength) });
+
+    await expect(createCompany(201)).rejects.toMatchObject({ code: 'common.nameTooLong' });
+    await expect(createCompany(200)).resolves.toHaveProperty('companyId');
+  });
+
   test('refuses a second company', async () => {
     await expect(
       callFunctionAs(company.manager, 'createCompany', { ...request, taxId: '12345678000195' }),

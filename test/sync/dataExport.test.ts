@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { COLLECTION_NAMES } from '@eixo/domain';
 import { strFromU8, unzipSync } from 'fflate';
@@ -87,4 +87,17 @@ test('photos beyond the archive size continue in further archives', async () => 
     (files) => Object.keys(files).filter((path) => path.endsWith('.jpg')).length,
   );
   expect(photoCounts).toEqual([2, 1]);
+});
+
+test('XML files beyond the archive size continue in a further archive, which has their whole table', async () => {
+  const company = await TestCompany.create();
+  const xml = randomBytes(60_000).toString('base64');
+  await Promise.all([1, 2, 3].map(() => addDocument(company, 'taxDocumentContents', { xml })));
+
+  const archives = await exportCompany(company, { maxArchiveBytes: 100_000 });
+
+  expect(archives.map((files) => Object.keys(files).filter((path) => path.endsWith('.xml')).length)).toEqual([
+    2, 1,
+  ]);
+  expect(JSON.parse(strFromU8(archives[1]['json/taxDocumentContents.json']))).toHaveLength(3);
 });

@@ -15,13 +15,17 @@ export class AppDriver {
     });
   }
 
-  /** Works in either language. */
   async signIn(user: { email: string }, password = TEST_PASSWORD): Promise<void> {
+    await this.submitSignIn(user, password);
+    await this.page.getByTestId('tab-bar').waitFor({ timeout: 60_000 });
+  }
+
+  /** Works in either language, and does not wait for the first sync. */
+  async submitSignIn(user: { email: string }, password = TEST_PASSWORD): Promise<void> {
     await this.page.goto('/');
     await this.fill('E-mail', user.email);
     await this.page.locator('input[type=password]').fill(password);
     await this.page.keyboard.press('Enter');
-    await this.page.getByTestId('tab-bar').waitFor({ timeout: 60_000 });
   }
 
   /** Opens `href` as a deep link does, without reloading the app. */
@@ -49,6 +53,17 @@ export class AppDriver {
     await this.page.evaluate(() => window.standIns?.setOnline(false));
     await this.page.waitForTimeout(300);
     await this.page.close();
+  }
+
+  /** The number of taps that the page receives while `run` is in progress. */
+  async countTaps(run: () => Promise<void>): Promise<number> {
+    const counter = await this.page.evaluateHandle(() => {
+      const taps = { count: 0 };
+      window.addEventListener('pointerdown', () => taps.count++, { capture: true });
+      return taps;
+    });
+    await run();
+    return counter.evaluate(({ count }) => count);
   }
 
   findText(text: string | RegExp): Locator {

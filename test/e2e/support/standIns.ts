@@ -9,3 +9,8 @@ export async function scanBarcode(page: Page, text: string): Promise<void> {
 export function setOnline(page: Page, isOnline: boolean): Promise<void> {
   return page.evaluate((value) => window.standIns.setOnline(value), isOnline);
 }
+
+/** Makes the local database's statements wait or fail, until it is called with `null`. */
+export function setDatabaseFault(page: Page, fault: 'hang' | 'fail' | null): Promise<void> {
+  return page.evaluate((value) => window.standIns.setDatabaseFault(value), fault);
+}

@@ -1,7 +1,7 @@
 import { DomainError } from '../core';
 import type { RecordTransaction } from '../records';
 
-export type AnonymizableCollection = 'customers' | 'aggregates';
+export type AnonymizableCollection = 'customers' | 'aggregates' | 'drivers';
 
 /** Erases contact and bank details. The name and tax id stay, because tax documents and entries state them. */
 export async function anonymizeRecord(
@@ -16,8 +16,8 @@ export async function anonymizeRecord(
     await transaction.update('customers', id, { phone: '', email: '', address: null });
     return;
   }
-  await transaction.update('aggregates', id, { phone: '' });
-  if (await transaction.find('aggregateBankAccounts', id)) {
+  await transaction.update(collection, id, { phone: '' });
+  if (collection === 'aggregates' && (await transaction.find('aggregateBankAccounts', id))) {
     await transaction.update('aggregateBankAccounts', id, { bankInfo: '', pixKey: null });
   }
 }

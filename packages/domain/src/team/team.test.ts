@@ -88,6 +88,15 @@ describe('anonymizeRecord', () => {
     expect(store.read('aggregateBankAccounts', id)).toMatchObject({ bankInfo: '', pixKey: null });
   });
 
+  test("erases a driver's phone and keeps the name and tax id", async () => {
+    const store = new MemoryStore();
+    const { id, name, taxId } = store.add('drivers', { archived: true, phone: '5555' });
+
+    await store.runTransaction((transaction) => anonymizeRecord(transaction, 'drivers', id));
+
+    expect(store.read('drivers', id)).toMatchObject({ name, taxId, phone: '' });
+  });
+
   test('refuses a record that is not archived', async () => {
     const store = new MemoryStore();
     const { id } = store.add('customers');

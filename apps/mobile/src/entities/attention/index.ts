@@ -1,2 +1,3 @@
 export * from './AttentionRow';
 export * from './queries';
+export * from './useAttentionParams';

@@ -3,9 +3,10 @@ import { buildRecord, getRelativeDate } from '../../../../../dev/seed/recordBuil
 import { createTestCache } from '../../../../../test/support/testCache';
 import { listAttentionItems } from './queries';
 
-async function listKinds(records, role = 'manager'): Promise<string[]> {
+async function listKinds(records, role = 'manager', isHistoryLoading = false): Promise<string[]> {
   const items = await listAttentionItems.run(await createTestCache(records), {
     role,
+    isHistoryLoading,
     today: getRelativeDate(),
     limit: 100,
   });
@@ -40,6 +41,10 @@ test.each([
   ['fleet', ['dueMaintenance']],
 ])('a %s is shown only the kinds of that role', async (role, expectedKinds) => {
   expect(await listKinds(demoRecords, role)).toEqual(expectedKinds);
+});
+
+test('a delivered load is not reported as unbilled while its charge may still be loading', async () => {
+  expect(await listKinds(demoRecords, 'manager', true)).not.toContain('unbilledDelivery');
 });
 
 const DISCREPANT_CHECK = {

@@ -34,13 +34,16 @@ type AttentionSubject =
 
 export type AttentionItem = AttentionSubject & { id: string };
 
-interface AttentionParams extends PageParams {
+export interface AttentionParams extends PageParams {
   role: Role;
   today: CalendarDate;
+  isHistoryLoading?: boolean;
 }
 
 interface AttentionSource {
   isShownTo(role: Role): boolean;
+  /** It reports that a record is missing, which holds only for a complete cache. */
+  needsHistory?: true;
   listItems(cache: CacheDatabase, params: AttentionParams): Promise<AttentionItem[]>;
 }
 
@@ -70,6 +73,7 @@ const SOURCES: AttentionSource[] = [
   },
   {
     isShownTo: (role) => canRead(role, 'taxDocuments'),
+    needsHistory: true,
     listItems: async (cache, { limit }) => {
       // A rejection is resolved once its load or trip has a later document or is cancelled.
       const documents = await cache.listRecords(
@@ -105,6 +109,7 @@ const SOURCES: AttentionSource[] = [
   },
   {
     isShownTo: (role) => canWrite(role, 'financeEntries'),
+    needsHistory: true,
     listItems: async (cache, { limit }) =>
       (await listLoads.run(cache, { filter: 'unbilled', search: '', limit })).map((load) => ({
         kind: 'unbilledDelivery',
@@ -168,6 +173,7 @@ export const listAttentionItems = defineQuery(
   async (cache, params: AttentionParams) => {
     const items: AttentionItem[] = [];
     for (const source of SOURCES) {
+      if (source.needsHistory && params.isHistoryLoading) continue;
       if (items.length < params.limit && source.isShownTo(params.role))
         items.push(...(await source.listItems(cache, params)));
     }

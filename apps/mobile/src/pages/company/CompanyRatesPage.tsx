@@ -70,7 +70,7 @@ function ExampleFreightCard({ control }: { control: Control<Rates> }): ReactNode
           cargoValue: formatMoney(EXAMPLE_FREIGHT.cargoValueCents),
         })}
       </Text>
-      <Text variant="display">
+      <Text variant="display" fitsWidth>
         {rates ? formatMoney(calculateFreight({ ...EXAMPLE_FREIGHT, ...rates }).totalCents) : '—'}
       </Text>
     </SummaryCard>

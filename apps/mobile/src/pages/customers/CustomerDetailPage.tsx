@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getCustomerHistory } from '@/entities/customer';
 import { LoadRow } from '@/entities/load';
+import { ContactRows } from '@/entities/person';
 import { QuoteRow } from '@/entities/quote';
 import { useAnonymizeAction } from '@/features/anonymization';
 import { useRemovalActions } from '@/features/removal';
 import { useFormatter } from '@/shared/i18n';
-import { useCompany, useLocalQuery, useRecord, useToday } from '@/shared/session';
+import { useCompany, useLocalQuery, useRecord, useSyncStatus, useToday } from '@/shared/session';
 import {
   ActionMenu,
   Badge,
@@ -37,9 +38,10 @@ export function CustomerDetailPage(): ReactNode {
 
 function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { formatMoney, formatNumber } = useFormatter();
   const company = useCompany();
   const history = useLocalQuery(getCustomerHistory, { customerId: customer.id, today: useToday() });
+  const isHistoryComplete = useSyncStatus((status) => status.isHistoryComplete);
   const removalActions = useRemovalActions('customers', customer, customer.name);
   const anonymizeAction = useAnonymizeAction('customers', customer);
   const { address } = customer;
@@ -78,13 +80,18 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
               <Text variant="caption" color="muted">
                 {t('customers.detail.openBalance')}
               </Text>
-              <Text variant="display">{formatMoney(openCents)}</Text>
+              <Text variant="display" fitsWidth>
+                {formatMoney(openCents)}
+              </Text>
               <ValueRow
                 label={t('customers.detail.overdue')}
                 value={formatMoney(overdueCents)}
                 color={overdueCents > 0 ? 'danger' : 'text'}
               />
-              <ValueRow label={t('customers.detail.loads')} value={String(loadCount)} />
+              <ValueRow
+                label={t('customers.detail.loads')}
+                value={isHistoryComplete ? formatNumber(loadCount) : '–'}
+              />
             </SummaryCard>
             {quotes.length > 0 && (
               <Section title={t('customers.detail.recentQuotes')}>
@@ -108,9 +115,8 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
         )}
       </QueryView>
       <Section title={t('customers.sections.billing')}>
+        <ContactRows phone={customer.phone} email={customer.email} />
         <Card>
-          <ValueRow label={t('customers.fields.email')} value={customer.email || '—'} />
-          <ValueRow label={t('customers.fields.phone')} value={customer.phone || '—'} />
           <ValueRow
             label={t('customers.fields.paymentTerms')}
             value={t('customers.detail.dayCount', {

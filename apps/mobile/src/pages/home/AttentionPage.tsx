@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttentionRow, listAttentionItems } from '@/entities/attention';
-import { usePagedQuery, useToday, useWorkspace } from '@/shared/session';
+import { AttentionRow, listAttentionItems, useAttentionParams } from '@/entities/attention';
+import { usePagedQuery } from '@/shared/session';
 import { RowGroup } from '@/shared/ui';
 import { ListScreen } from '@/widgets/screen';
 
 export function AttentionPage(): ReactNode {
   const { t } = useTranslation();
-  const items = usePagedQuery(listAttentionItems, { role: useWorkspace().role, today: useToday() });
+  const items = usePagedQuery(listAttentionItems, useAttentionParams());
   return (
     <ListScreen
       title={t('home.attention.title')}

@@ -12,6 +12,7 @@ import { VehicleRow } from '@/entities/vehicle';
 import { canOpenRoute } from '@/shared/navigation';
 import { useLocalQuery, useToday, useWorkspace } from '@/shared/session';
 import { EmptyState, NoResultsState, QueryView, Row, RowGroup, SearchField, Section } from '@/shared/ui';
+import { HistoryProgress } from '@/widgets/home';
 import { Screen } from '@/widgets/screen';
 
 export function SearchPage(): ReactNode {
@@ -25,6 +26,7 @@ export function SearchPage(): ReactNode {
       title={t('common.actions.search')}
       headerContent={<SearchField value={search} onChange={setSearch} autoFocus />}
     >
+      <HistoryProgress />
       <QueryView query={query}>
         {(results) =>
           results ? (

@@ -2,14 +2,14 @@ import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignOutButton } from '@/features/auth';
 import { I18nProvider } from '@/shared/i18n';
 import { PreferencesProvider } from '@/shared/preferences';
 import { ThemeProvider } from '@/shared/theme';
 import { EmptyState } from '@/shared/ui';
 import { AccountScreen } from '@/widgets/screen';
 
-/** The error boundary of a member's screens. */
-export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
+function CrashScreen({ retry, bottomBar }: ErrorBoundaryProps & { bottomBar?: ReactNode }): ReactNode {
   const { t } = useTranslation();
 
   async function returnHome(): Promise<void> {
@@ -18,7 +18,7 @@ export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
-    <AccountScreen>
+    <AccountScreen bottomBar={bottomBar}>
       <EmptyState
         icon="warning-outline"
         tone="danger"
@@ -30,13 +30,18 @@ export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
   );
 }
 
+/** The error boundary of a member's screens. Signing out erases the cache, which helps when Home itself fails. */
+export function CrashPage(props: ErrorBoundaryProps): ReactNode {
+  return <CrashScreen {...props} bottomBar={<SignOutButton />} />;
+}
+
 /** The error boundary of everything else. It replaces the root layout, so it mounts the providers that it needs. */
 export function RootCrashPage(props: ErrorBoundaryProps): ReactNode {
   return (
     <PreferencesProvider>
       <I18nProvider>
         <ThemeProvider>
-          <CrashPage {...props} />
+          <CrashScreen {...props} />
         </ThemeProvider>
       </I18nProvider>
     </PreferencesProvider>

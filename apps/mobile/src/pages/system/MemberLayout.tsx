@@ -1,6 +1,7 @@
-import type { Company, User } from '@eixo/domain';
+import { type Company, DomainError, type User } from '@eixo/domain';
 import { Stack } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
 import { SignOutButton } from '@/features/auth';
@@ -30,6 +31,7 @@ export function MemberLayout(): ReactNode {
 }
 
 function FirstSyncGate({ user }: { user: User }): ReactNode {
+  const { t } = useTranslation();
   const { sync } = useWorkspace();
   const isOnline = useIsOnline();
   const hasOpenRecords = useSyncStatus((status) => status.hasOpenRecords);
@@ -37,9 +39,15 @@ function FirstSyncGate({ user }: { user: User }): ReactNode {
   const company = useRecord('companies', hasOpenRecords ? user.companyId : null);
   if (company.data) return <MemberNavigator user={user} company={company.data} />;
 
-  const error = company.error ?? (hasOpenRecords ? null : isOnline ? syncError : 'common.offline');
+  const firstSyncError = isOnline ? syncError : new DomainError('common.offline');
+  const error = hasOpenRecords ? company.error : firstSyncError;
+  const isReadingCache = hasOpenRecords && company.data === undefined && !error;
   return (
-    <AccountScreen bottomBar={!hasOpenRecords && <SignOutButton />}>
+    <AccountScreen
+      {...(!hasOpenRecords &&
+        !error && { title: t('common.states.firstSyncTitle'), subtitle: t('common.states.firstSyncHint') })}
+      bottomBar={!isReadingCache && <SignOutButton />}
+    >
       {error ? (
         <ErrorState error={error} onRetry={() => sync.restart()} />
       ) : (

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { useRequiredContext } from '../services/useRequiredContext';
-import { ButtonRow, Sheet, Text, useKeyboardInset } from '../ui';
+import { ButtonRow, MAX_FONT_SCALE, Sheet, Text, useKeyboardInset } from '../ui';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTIONABLE_MESSAGE_DURATION_MS = 10_000;
@@ -47,7 +47,13 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
       showMessage: (text, action) => setMessage({ text, action }),
       confirm: (confirmation) => {
         Keyboard.dismiss();
-        return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
+        return new Promise((resolve) =>
+          setRequest((replacedRequest) => {
+            // Its caller would otherwise wait forever.
+            replacedRequest?.resolve(false);
+            return { ...confirmation, resolve };
+          }),
+        );
       },
     }),
     [],
@@ -97,6 +103,7 @@ function MessageSnackbar({ message, onDismiss }: { message: Message; onDismiss()
       <Snackbar
         key={message.text}
         visible
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         action={message.action}
         duration={message.action ? ACTIONABLE_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS}
         onDismiss={onDismiss}

@@ -1,5 +1,5 @@
 import type { DomainError } from '@eixo/domain';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isRetryable, toDomainError } from '../firebase';
@@ -59,7 +59,7 @@ export function useAction<Args extends unknown[] = []>(
 /** Like `useAction`, for a screen that shows the failure itself, with `ActionError`. */
 export function useInlineAction<Args extends unknown[] = []>(
   work: (...args: Args) => Promise<unknown>,
-): InlineAction<Args> {
+): InlineAction<Args> & { clearError(): void } {
   const [error, setError] = useState<DomainError | null>(null);
   const action = useExclusiveRun(
     (...args: Args) => {
@@ -68,5 +68,6 @@ export function useInlineAction<Args extends unknown[] = []>(
     },
     (runError) => setError(runError),
   );
-  return { ...action, error };
+  const clearError = useCallback(() => setError(null), []);
+  return { ...action, error, clearError };
 }

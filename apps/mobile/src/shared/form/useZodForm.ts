@@ -1,5 +1,6 @@
 import { DomainError } from '@eixo/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import {
   type Control,
   type DefaultValues,
@@ -42,12 +43,23 @@ export function useSubmit<Values extends FieldValues>(
   form: Form<Values>,
   save: (values: Values) => Promise<unknown>,
 ): InlineAction {
-  return useInlineAction(async () => {
+  const { clearError, ...action } = useInlineAction(async () => {
     // A throw inside `handleSubmit`'s callback would keep the fields from showing their errors.
     let isValid = true;
     await form.handleSubmit(save, () => (isValid = false))();
     if (!isValid) throw new DomainError('common.invalidFields');
   });
+
+  // The request to check the marked fields goes away with the last mark.
+  const hasInvalidFields = action.error?.code === 'common.invalidFields';
+  useEffect(() => {
+    if (!hasInvalidFields) return;
+    return form.subscribe({
+      formState: { errors: true },
+      callback: ({ errors = {} }) => Object.keys(errors).length === 0 && clearError(),
+    });
+  }, [form, hasInvalidFields, clearError]);
+  return action;
 }
 
 const savedForms = new WeakSet<object>();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { usePalette } from '../theme';
 import { TextButton } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Inline } from './layout';
+import { Column, Inline, useHasLargeText } from './layout';
 import { Text } from './Text';
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -15,6 +15,9 @@ const TONE_ICONS: Record<Tone, IconName> = {
   warning: 'alert-circle',
   danger: 'alert-circle',
 };
+
+/** A longer message needs the whole width, so its action goes below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 70;
 
 interface NoticeProps {
   tone: Tone;
@@ -30,6 +33,8 @@ export function Notice({ tone, message, icon = TONE_ICONS[tone], action, isBanne
   const shape = isBanner
     ? { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm }
     : { padding: spacing.md, borderRadius: radii.control };
+  const actionButton = action && <TextButton {...action} color={tone} />;
+  const isActionBelow = useHasLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH;
   return (
     <Inline
       role={tone === 'danger' ? 'alert' : undefined}
@@ -37,10 +42,13 @@ export function Notice({ tone, message, icon = TONE_ICONS[tone], action, isBanne
       style={[shape, { backgroundColor }]}
     >
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="detail" weight="medium" color={tone} fill>
-        {message}
-      </Text>
-      {action && <TextButton {...action} color={tone} />}
+      <Column gap="md" align="flex-start" fill>
+        <Text variant="detail" weight="medium" color={tone}>
+          {message}
+        </Text>
+        {isActionBelow && actionButton}
+      </Column>
+      {!isActionBelow && actionButton}
     </Inline>
   );
 }

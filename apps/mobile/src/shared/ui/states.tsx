@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { REQUEST_TIMEOUT_MS } from '../firebase';
+import { REQUEST_TIMEOUT_MS, toDomainError } from '../firebase';
 import { useErrorMessage } from '../i18n';
 import type { QueryState } from '../session';
 import { defineStyles, usePalette } from '../theme';
@@ -12,6 +12,8 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
+
+const CONNECTION_ERROR_CODES = ['common.offline', 'common.timeout', 'common.unreachable'];
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -54,9 +56,10 @@ export function NoResultsState({ search }: { search: string }): ReactNode {
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isConnectionError = CONNECTION_ERROR_CODES.includes(toDomainError(error).code);
   return (
     <EmptyState
-      icon="cloud-offline-outline"
+      icon={isConnectionError ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone="danger"
       title={t('common.states.errorTitle')}
       hint={getErrorMessage(error)}

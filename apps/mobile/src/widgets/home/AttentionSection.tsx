@@ -2,17 +2,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttentionRow, listAttentionItems } from '@/entities/attention';
-import { useLocalQuery, useToday, useWorkspace } from '@/shared/session';
+import { AttentionRow, listAttentionItems, useAttentionParams } from '@/entities/attention';
+import { useLocalQuery } from '@/shared/session';
 import { QueryView, Row, RowGroup, Section } from '@/shared/ui';
 
 const VISIBLE_ITEM_COUNT = 5;
 
 export function AttentionSection(): ReactNode {
   const { t } = useTranslation();
-  const { role } = useWorkspace();
-  const query = useLocalQuery(listAttentionItems, { role, today: useToday(), limit: VISIBLE_ITEM_COUNT + 1 });
+  const params = useAttentionParams();
+  const query = useLocalQuery(listAttentionItems, { ...params, limit: VISIBLE_ITEM_COUNT + 1 });
   const hasMoreItems = (query.data?.length ?? 0) > VISIBLE_ITEM_COUNT;
+  if (params.isHistoryLoading && query.data?.length === 0) return null;
 
   return (
     <Section

@@ -57,7 +57,7 @@ export function CountTiles(): ReactNode {
             onPress={() => router.navigate(href)}
             style={styles.tile}
           >
-            <Text variant="headline" color={counts?.[name] ? TILES[name].color : 'muted'} numberOfLines={1}>
+            <Text variant="headline" color={counts?.[name] ? TILES[name].color : 'muted'} fitsWidth>
               {countText}
             </Text>
             <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.1}>

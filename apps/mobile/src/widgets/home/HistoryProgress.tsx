@@ -8,8 +8,10 @@ import { Notice } from '@/shared/ui';
 export function HistoryProgress(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const recordCount = useSyncStatus((status) => (status.isHistoryComplete ? 0 : status.historyRecordCount));
-  if (recordCount === 0) return null;
+  const recordCount = useSyncStatus((status) =>
+    status.isHistoryComplete ? null : status.historyRecordCount,
+  );
+  if (recordCount === null) return null;
   return (
     <Notice
       tone="info"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocalQuery } from '@/shared/session';
+import { useLocalQuery, useSyncStatus } from '@/shared/session';
 import { Row, RowGroup, Section } from '@/shared/ui';
 
 import { getSetupProgress } from './queries';
@@ -18,7 +18,9 @@ const STEPS = [
 export function SetupList(): ReactNode {
   const { t } = useTranslation();
   const progress = useLocalQuery(getSetupProgress, undefined).data;
-  if (!progress || progress.quote) return null;
+  // An established company can look empty while its history loads.
+  const isHistoryComplete = useSyncStatus((status) => status.isHistoryComplete);
+  if (!isHistoryComplete || !progress || progress.quote) return null;
 
   return (
     <Section title={t('home.setup.title')}>

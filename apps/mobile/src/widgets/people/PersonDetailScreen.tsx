@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Person, PersonCollection } from '@/entities/person';
+import { ContactRows, type Person, type PersonCollection } from '@/entities/person';
 import { listRecentPersonTrips, TripRow } from '@/entities/trip';
+import { useAnonymizeAction } from '@/features/anonymization';
 import { useRemovalActions } from '@/features/removal';
 import { useLocalQuery, useWorkspace } from '@/shared/session';
 import {
@@ -31,15 +32,11 @@ interface PersonDetailScreenProps extends PropsWithChildren {
 }
 
 /** An aggregate or driver with their recent trips. `children` go between the two. */
-export function PersonDetailScreen({
-  collection,
-  person,
-  extraAction = false,
-  children,
-}: PersonDetailScreenProps): ReactNode {
+export function PersonDetailScreen({ collection, person, children }: PersonDetailScreenProps): ReactNode {
   const { t } = useTranslation();
   const canEdit = canWrite(useWorkspace().role, collection);
   const removalActions = useRemovalActions(collection, person, person.name);
+  const anonymizeAction = useAnonymizeAction(collection, person);
   const recentTrips = useLocalQuery(listRecentPersonTrips, {
     column: TRIP_COLUMNS[collection],
     id: person.id,
@@ -48,7 +45,7 @@ export function PersonDetailScreen({
   return (
     <Screen
       title={t(`trips.${collection}.detailTitle`)}
-      headerActions={canEdit && <ActionMenu actions={[...removalActions, extraAction]} />}
+      headerActions={canEdit && <ActionMenu actions={[...removalActions, anonymizeAction]} />}
       bottomBar={
         canEdit && (
           <Button
@@ -66,8 +63,8 @@ export function PersonDetailScreen({
       <Card>
         <ValueRow label={t(`trips.${collection}.taxId`)} value={formatTaxId(person.taxId)} />
         {'rntrc' in person && <ValueRow label={t('trips.aggregates.rntrc')} value={person.rntrc || '—'} />}
-        <ValueRow label={t('trips.people.phone')} value={person.phone || '—'} />
       </Card>
+      <ContactRows phone={person.phone} />
       {children}
       <Section title={t('trips.people.recentTrips')}>
         <QueryView query={recentTrips}>

@@ -1,21 +1,18 @@
-import {
-  canRead,
-  COLLECTION_NAMES,
-  COLLECTION_SCHEMAS,
-  type CollectionName,
-  type Locale,
-  type RecordOf,
-} from '@eixo/domain';
+import { COLLECTION_NAMES, type CollectionName, type Locale, type RecordOf } from '@eixo/domain';
 import type { Bytes } from 'firebase/firestore';
 
-import { type CsvCell, serializeCsv, serializeCsvRows } from '@/shared/csv';
 import type { Workspace } from '@/shared/session';
 import { ZipArchive } from '@/shared/zip';
 
 import { readRecordPages } from '../api/readRecordPages';
+import { openTable } from './openTable';
 
 /** An archive is held in memory until it is shared. */
 const MAX_ARCHIVE_BYTES = 100_000_000;
+
+const TABLE_COLLECTIONS = COLLECTION_NAMES.filter(
+  (name) => name !== 'photos' && name !== 'taxDocumentContents',
+);
 
 export interface ExportOptions {
   /** Decides the CSV delimiter and decimal separator. */
@@ -25,11 +22,11 @@ export interface ExportOptions {
   maxArchiveBytes?: number;
   /** `progress` is the fraction of collections that are complete. */
   onProgress(status: { recordCount: number; progress: number }): void;
-  /** `partNumber` starts at 1. Only photos continue into further archives. */
+  /** `partNumber` starts at 1. XML files and photos continue into further archives. */
   onArchive(bytes: Uint8Array, partNumber: number): Promise<void>;
 }
 
-/** One export of everything that the workspace's role reads: JSON and CSV per collection, XML files and photos. */
+/** One export of a manager's company: JSON and CSV per collection, XML files and photos. */
 export class CompanyExport {
   private archive = new ZipArchive();
   private partNumber = 1;
@@ -42,47 +39,37 @@ export class CompanyExport {
   ) {}
 
   async run(): Promise<void> {
-    for (const collection of COLLECTION_NAMES) {
-      if (collection !== 'photos' && canRead(this.workspace.role, collection))
-        await this.addCollection(collection);
-    }
+    for (const collection of TABLE_COLLECTIONS) await this.addCollection(collection);
+    await this.addTaxDocumentContents();
     await this.addPhotos();
     await this.finishArchive();
   }
 
   private async addCollection(collection: CollectionName): Promise<void> {
-    const { locale } = this.options;
-    const columns = Object.keys(COLLECTION_SCHEMAS[collection].shape).filter((column) => column !== 'xml');
-    const json = this.archive.openTextEntry(`json/${collection}.json`);
-    const csv = this.archive.openTextEntry(`csv/${collection}.csv`);
-    let separator = '';
-
-    json.append('[');
-    csv.append(serializeCsv([columns], locale));
-    await this.readPages(collection, async (records) => {
-      if (records.length === 0) return;
-      const rows = records.map((record) => this.extractXml(record));
-      json.append(`${separator}\n${rows.map((row) => JSON.stringify(row)).join(',\n')}`);
-      const csvRows = rows.map((row) => columns.map((column) => toCsvCell(row[column])));
-      csv.append(`\r\n${serializeCsvRows(csvRows, locale)}`);
-      separator = ',';
-    });
-    json.append('\n]\n');
-    json.close();
-    csv.close();
+    const table = openTable(this.archive, collection, this.options.locale);
+    await this.readPages(collection, async (records) => table.appendRows(records));
+    table.close();
   }
 
-  /** Moves a tax document's XML into a file of its own, and returns the other fields. */
-  private extractXml({ xml, ...fields }: Record<string, unknown>): Record<string, unknown> {
-    if (typeof xml === 'string') this.archive.addText(`xml/${fields.id}.xml`, xml);
-    return fields;
+  /** The table follows the XML files, because an archive cannot be finished while an entry is open. */
+  private async addTaxDocumentContents(): Promise<void> {
+    const rows: Record<string, unknown>[] = [];
+    await this.readPages('taxDocumentContents', async (contents) => {
+      for (const { xml, ...fields } of contents) {
+        rows.push(fields);
+        await this.finishArchiveIfFull();
+        this.archive.addText(`xml/${fields.id}.xml`, xml);
+      }
+    });
+    const table = openTable(this.archive, 'taxDocumentContents', this.options.locale);
+    table.appendRows(rows);
+    table.close();
   }
 
   private async addPhotos(): Promise<void> {
-    const { maxArchiveBytes = MAX_ARCHIVE_BYTES } = this.options;
     await this.readPages('photos', async (photos) => {
       for (const { id, parentCollection, parentId, jpeg } of photos) {
-        if (this.archive.byteCount >= maxArchiveBytes) await this.finishArchive();
+        await this.finishArchiveIfFull();
         // The client SDK wraps binary fields in `Bytes`.
         const bytes = (jpeg as unknown as Bytes).toUint8Array();
         this.archive.addBytes(`photos/${parentCollection}/${parentId}/${id}.jpg`, bytes);
@@ -104,15 +91,14 @@ export class CompanyExport {
     });
   }
 
+  private async finishArchiveIfFull(): Promise<void> {
+    const { maxArchiveBytes = MAX_ARCHIVE_BYTES } = this.options;
+    if (this.archive.byteCount >= maxArchiveBytes) await this.finishArchive();
+  }
+
   private async finishArchive(): Promise<void> {
     const bytes = this.archive.finish();
     this.archive = new ZipArchive();
     await this.options.onArchive(bytes, this.partNumber++);
   }
-}
-
-/** Booleans, lists and nested objects become JSON text. */
-function toCsvCell(value: unknown): CsvCell {
-  if (value == null) return null;
-  return typeof value === 'string' || typeof value === 'number' ? value : JSON.stringify(value);
 }

@@ -51,7 +51,7 @@ export function InvitationCodeSheet({
       }
     >
       <SummaryCard>
-        <Text selectable variant="headline" align="center" tabular style={{ letterSpacing: 1.5 }}>
+        <Text selectable fitsWidth variant="headline" align="center" tabular style={{ letterSpacing: 1.5 }}>
           {formattedCode}
         </Text>
         <Text variant="caption" color="muted" align="center">

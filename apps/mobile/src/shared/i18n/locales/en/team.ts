@@ -164,19 +164,21 @@ export const team = {
       'The phone, e-mail and address are erased for good. The name and tax ID stay, because tax documents and finance entries state them.',
     aggregates:
       'The phone, bank details and Pix key are erased for good. The name, tax ID and RNTRC stay, because tax documents and payments state them.',
+    drivers: 'The phone is erased for good. The name and CPF stay, because manifests and trips state them.',
     confirm: 'Erase details',
     done: 'Contact details erased',
   },
   export: {
     title: 'Export company data',
     headline: 'Take a copy of everything',
-    subtitle: 'A zip file to save or share. It holds personal and bank data, so keep it somewhere safe.',
+    subtitle:
+      'One zip file, or several for a large company. It holds personal and bank data, so keep it somewhere safe.',
     items: {
       records: { title: 'Every record', hint: 'As spreadsheets (CSV) and JSON, with the activity history.' },
       documents: { title: 'Tax documents', hint: 'The XML of each CT-e and MDF-e.' },
       photos: {
         title: 'Photos',
-        hint: 'From checks and services. Many photos are split across several files.',
+        hint: 'From checks and services.',
       },
     },
     wifiHint: 'Everything is downloaded again. Use Wi-Fi and keep this screen open.',

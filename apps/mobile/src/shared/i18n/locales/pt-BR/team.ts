@@ -166,6 +166,7 @@ export const team: typeof english = {
       'Telefone, e-mail e endereço são apagados de vez. O nome e o CNPJ ou CPF ficam, pois constam de documentos fiscais e lançamentos.',
     aggregates:
       'Telefone, dados bancários e chave Pix são apagados de vez. Nome, CPF ou CNPJ e RNTRC ficam, pois constam de documentos fiscais e pagamentos.',
+    drivers: 'O telefone é apagado de vez. O nome e o CPF ficam, pois constam de manifestos e viagens.',
     confirm: 'Apagar dados',
     done: 'Dados de contato apagados',
   },
@@ -173,7 +174,7 @@ export const team: typeof english = {
     title: 'Exportar dados',
     headline: 'Leve uma cópia de tudo',
     subtitle:
-      'Um arquivo zip para salvar ou compartilhar. Ele tem dados pessoais e bancários; guarde em local seguro.',
+      'Um arquivo zip, ou vários se a empresa for grande. Há dados pessoais e bancários; guarde em local seguro.',
     items: {
       records: {
         title: 'Todos os registros',
@@ -182,7 +183,7 @@ export const team: typeof english = {
       documents: { title: 'Documentos fiscais', hint: 'O XML de cada CT-e e MDF-e.' },
       photos: {
         title: 'Fotos',
-        hint: 'De conferências e serviços. Se forem muitas, vêm em vários arquivos.',
+        hint: 'De conferências e serviços.',
       },
     },
     wifiHint: 'Tudo é baixado de novo. Use Wi-Fi e mantenha esta tela aberta.',

@@ -1,0 +1,2 @@
+export * from './ContactRows';
+export * from './describePerson';
