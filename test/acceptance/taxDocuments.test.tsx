@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { COMPLETE_SETTINGS, RECIPIENT, SENDER } from '../fixtures/fiscalSubjects';
 import { callFunctionAs } from '../support/callFunctionAs';
 import {
   addIssuableLoad,
@@ -96,6 +97,52 @@ test('the XML is shared unchanged, singly and in the month’s zip', async () =>
   expect(Object.entries(unzipSync(archive.content)).map(([path, bytes]) => [path, strFromU8(bytes)])).toEqual(
     [[`cte/${accessKey}-cte.xml`, xml]],
   );
+});
+
+test('the month’s zip holds the event XML of a cancelled CT-e and of a closed MDF-e', async () => {
+  const company = await TestCompany.create();
+  const transport = await issueDocument(company, 'transport', await addIssuableLoad(company));
+  const manifest = await issueDocument(company, 'manifest', (await addManifestableTrip(company)).trip);
+  await callFunctionAs(company.manager, 'cancelTaxDocument', {
+    documentId: transport.id,
+    reason: CANCELLATION_REASON,
+  });
+  await callFunctionAs(company.manager, 'closeManifest', { documentId: manifest.id });
+  const { documents } = await renderApp(company.manager, '/tax-documents');
+
+  await pressButton('Export a month');
+  await pressButton(/2 documents/);
+
+  const files = unzipSync((await waitUntil(() => documents.sharedFiles[0])).content);
+  expect(Object.fromEntries(Object.entries(files).map(([path, bytes]) => [path, strFromU8(bytes)]))).toEqual({
+    [`cte-cancelados/${transport.accessKey}-cte.xml`]: expect.stringContaining('<cteProc'),
+    [`cte-cancelados/${transport.accessKey}-cte-cancelamento.xml`]: expect.stringContaining('<procEventoCTe'),
+    [`mdfe/${manifest.accessKey}-mdfe.xml`]: expect.stringContaining('<mdfeProc'),
+    [`mdfe/${manifest.accessKey}-mdfe-encerramento.xml`]: expect.stringContaining('<procEventoMDFe'),
+  });
+});
+
+test('a postcode that the MDF-e lacks is entered from its link, although the CT-e is authorized', async () => {
+  const company = await TestCompany.create();
+  const { trip, load } = await addManifestableTrip(company);
+  const sender = { ...SENDER, address: { ...SENDER.address, postalCode: '' } };
+  await company.add('loads', { ...load, sender, recipient: RECIPIENT });
+  await issueDocument(company, 'transport', load);
+  await company.add('fiscalSettings', { ...COMPLETE_SETTINGS, id: company.id, environment: 'production' });
+  await setFiscalReply(company, 'checkFields');
+  await renderApp(company.manager, `/trips/${trip.id}`);
+  await pressButton('Issue MDF-e');
+  await pressButton(/Sender’s postcode/);
+
+  await fillField('Sender’s postcode', '13010-000');
+  await fillField('NCM of the main product', '9403.30.00');
+  await pressButton('Save load');
+
+  await screen.findByText('Load saved');
+  expect(await company.read('loads', load.id)).toMatchObject({
+    productCode: '94033000',
+    sender: { address: { postalCode: '13010000' } },
+  });
 });
 
 test('a dispatcher issues and prints the manifest, and is not offered the CT-e', async () => {

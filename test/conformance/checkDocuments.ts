@@ -4,7 +4,10 @@ import path from 'node:path';
 import { hasValidAccessKeyCheckDigit } from '@eixo/domain';
 import { validateXML } from 'xmllint-wasm';
 
-import { readAuthorization } from '../../apps/functions/src/gateways/fiscal/authority/replies';
+import {
+  readAuthorization,
+  readEventRegistration,
+} from '../../apps/functions/src/gateways/fiscal/authority/replies';
 import type { Credentials } from '../../apps/functions/src/gateways/fiscal/certificates/readCertificateFile';
 import {
   buildCancellationEvent,
@@ -18,6 +21,7 @@ import {
 import { buildSignedDocument } from '../../apps/functions/src/gateways/fiscal/documents/buildSignedDocument';
 import { LAYOUTS } from '../../apps/functions/src/gateways/fiscal/layouts';
 import { isSignatureValid } from '../fakes/sefaz/isSignatureValid';
+import { buildEventReceipt } from '../fakes/sefaz/SefazServer';
 import { createCompanyIdentity, createRootIdentity } from '../fixtures/certificates';
 import { type ConformanceCase, generateCases } from './generateCases';
 
@@ -54,12 +58,7 @@ function buildSamples(
     `<infProt><tpAmb>2</tpAmb><verAplic>TEST</verAplic><ch${name}>${accessKey}</ch${name}>` +
     `<dhRecbto>2027-01-11T09:30:00-03:00</dhRecbto><nProt>${PROTOCOL}</nProt>` +
     '<cStat>100</cStat><xMotivo>Autorizado</xMotivo></infProt>';
-  const authorization = readAuthorization(document, {
-    status: 'answered',
-    code: '100',
-    reason: '',
-    protocolXml,
-  });
+  const authorization = readAuthorization(document, { reason: '', protocolXml });
   if (authorization.status !== 'authorized') throw new Error(authorization.reason);
 
   const events = [
@@ -78,7 +77,10 @@ function buildSamples(
     ...events.flatMap((event): Sample[] => {
       const eventXml = signEvent(document, event, issuedAt, credentials);
       const detailName = String(Object.keys(event.detail));
+      const body = `<Body>${buildEventReceipt(name, eventXml, '135')}</Body>`;
+      const registration = readEventRegistration(kind, event.resultingStatus, body, eventXml);
       return [
+        [getSchemaPath(`procEvento${name}`), String(registration.eventXml)],
         [getSchemaPath(`evento${name}`), eventXml],
         [getSchemaPath(detailName), extractElement(eventXml, detailName, namespace)],
       ];

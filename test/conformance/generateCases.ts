@@ -100,7 +100,7 @@ function generateSettings(state: string): FiscalSettingsFields {
     environment: pickItem(['test', 'production']),
     legalName: varyText(faker.company.name()),
     address: generateAddress(state),
-    taxRegime: pickItem(['normal', 'normal', 'simples']),
+    taxRegime: pickItem(['normal', 'normal', 'simples', 'simplesRegular']),
     icmsIntrastatePct: pickItem([0, 12, 20.5]),
     icmsOtherStateRates: STATES.map((otherState) => ({
       state: otherState,

@@ -1,6 +1,7 @@
-import { getAccessKeyNumber } from '@eixo/domain';
+import { type FiscalSettings, getAccessKeyNumber, toFiscalSettingsFields } from '@eixo/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
+import { findMissingFields } from '../../apps/functions/src/gateways/fiscal/documents/findMissingFields';
 import type {
   AuthorizedDocument,
   AuthorizedReply,
@@ -11,7 +12,7 @@ import type {
   SendReply,
   UnavailableReply,
 } from '../../apps/functions/src/gateways/fiscal/FiscalGateway';
-import { attachFakeProtocol, prepareFakeDocument } from './fakeFiscalXml';
+import { attachFakeProtocol, buildFakeEventXml, prepareFakeDocument } from './fakeFiscalXml';
 import { getGatewayReply } from './gatewayReplies';
 
 /** What the authority holds for one number of one series. */
@@ -84,18 +85,24 @@ export function createFakeFiscalGateway(firestore: Firestore): FiscalGateway {
         return { status: 'rejected', reason: `already ${stored.status}` };
       const authorizedAt = stored?.authorizedAt ?? new Date().toISOString();
       transaction.set(getReference(document), { accessKey, protocol, authorizedAt, status });
-      return { status: 'registered' };
+      return { status, eventXml: buildFakeEventXml(document, status) };
     });
   }
 
   return {
     async checkService(companyId) {
       const selectedReply = await getGatewayReply(firestore, companyId, 'fiscal');
-      const isAnswering = selectedReply === 'authorize' || selectedReply === 'reject';
+      const isAnswering = selectedReply !== 'hang' && selectedReply !== 'loseReply';
       return isAnswering ? { status: 'available' } : { status: 'unavailable', reason: 'service down' };
     },
     getNumbering: async () => ({ environment: 'production', series: 1, firstNumber: 1 }),
-    findMissingFields: async () => [],
+    async findMissingFields(subject) {
+      const { id: companyId } = subject.company;
+      if ((await getGatewayReply(firestore, companyId, 'fiscal')) !== 'checkFields') return [];
+      const snapshot = await firestore.collection('fiscalSettings').doc(companyId).get();
+      const settings = toFiscalSettingsFields(snapshot.exists ? (snapshot.data() as FiscalSettings) : null);
+      return findMissingFields(subject, settings, new Date());
+    },
     prepareDocument: async (subject, identity) => prepareFakeDocument(subject, identity),
     sendDocument: (document) => handleRequest(document, () => authorizeDocument(document)),
     cancelDocument: (document) => handleRequest(document, () => registerEvent(document, 'cancelled')),
@@ -106,7 +113,7 @@ export function createFakeFiscalGateway(firestore: Firestore): FiscalGateway {
       if (stored?.accessKey !== document.accessKey) return { status: 'notFound' };
       return stored.status === 'authorized'
         ? buildAuthorizedReply(document, stored)
-        : { status: stored.status };
+        : { status: stored.status, eventXml: buildFakeEventXml(document, stored.status) };
     },
   };
 }

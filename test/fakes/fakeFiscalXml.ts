@@ -10,11 +10,14 @@ import { XMLBuilder } from 'fast-xml-parser';
 
 import type {
   DocumentIdentity,
+  EventRegistration,
   FiscalSubject,
+  IssuedDocument,
   ManifestSubject,
   PreparedDocument,
   TransportSubject,
 } from '../../apps/functions/src/gateways/fiscal/FiscalGateway';
+import { EVENT_TYPE_CODES } from '../../apps/functions/src/gateways/fiscal/layouts';
 
 // The official element names with only the values that the records hold. The XML is unsigned and not schema-valid.
 
@@ -210,6 +213,22 @@ export function attachFakeProtocol(
   };
   const protocolXml = builder.build({ [`prot${tag}`]: { '@_versao': version, infProt } });
   return `<?xml version="1.0" encoding="UTF-8"?><${path}Proc xmlns="http://www.portalfiscal.inf.br/${path}" versao="${version}">${xml}${protocolXml}</${path}Proc>`;
+}
+
+export function buildFakeEventXml(
+  { kind, accessKey }: IssuedDocument,
+  status: EventRegistration['status'],
+): string {
+  const { tag, path, version } = FORMATS[kind];
+  const infEvento = { [`ch${tag}`]: accessKey, tpEvento: EVENT_TYPE_CODES[status] };
+  return builder.build({
+    [`procEvento${tag}`]: {
+      '@_xmlns': `http://www.portalfiscal.inf.br/${path}`,
+      '@_versao': version,
+      [`evento${tag}`]: { infEvento },
+      [`retEvento${tag}`]: { infEvento: { cStat: 135, ...infEvento } },
+    },
+  });
 }
 
 /** The `taxDocumentContents` fields of a seeded authorized `document`, as if the fake had authorized it. */

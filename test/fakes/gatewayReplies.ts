@@ -1,8 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-/** `loseReply` makes the authority accept the request and then fail to answer. */
+/**
+ * `loseReply` makes the authority accept the request and then fail to answer. `checkFields` authorizes only a
+ * document that has every field that the production gateway requires.
+ */
 export const GATEWAY_REPLIES = {
-  fiscal: ['authorize', 'reject', 'hang', 'loseReply'],
+  fiscal: ['authorize', 'reject', 'hang', 'loseReply', 'checkFields'],
   ciot: ['grant', 'refuse', 'hang', 'loseReply'],
 } as const;
 

@@ -76,10 +76,14 @@ describe('cancellation', () => {
     },
   );
 
-  test('a short reason is refused', async () => {
+  test.each([
+    ['fiscal.reasonTooShort', `${'a'.repeat(14)} 🚚`],
+    ['fiscal.reasonTooLong', 'a'.repeat(256)],
+  ])('a reason is refused with %s before the request is stored', async (code, reason) => {
     const document = await issueDocument('transport', await addIssuableLoad(company));
 
-    await expect(cancelDocument(document, 'Erro')).rejects.toMatchObject({ code: 'fiscal.reasonTooShort' });
+    await expect(cancelDocument(document, reason)).rejects.toMatchObject({ code });
+    expect((await company.read('taxDocuments', document.id)).pendingEvent).toBeNull();
   });
 
   test('a rejected cancellation leaves the document authorized and billed', async () => {
@@ -101,6 +105,7 @@ describe('cancellation', () => {
 
     expect(await cancelDocument(document)).toMatchObject({ status: 'authorized', pendingEvent: 'cancel' });
     expect(await cancelDocument(document)).toMatchObject({ status: 'cancelled', pendingEvent: null });
+    expect((await company.read('taxDocumentContents', document.id)).eventXml).toContain('<tpEvento>110111');
   });
 
   test('a CT-e can be cancelled only after the manifest that carries it', async () => {

@@ -51,6 +51,25 @@ test('updateLoad ignores server-only fields in the request', async () => {
   });
 });
 
+test.each([
+  ['invoiceKeys', Array(2_000).fill('1'), Array(2_001).fill('1'), 'common.tooManyInvoiceKeys'],
+  ['cargoValueCents', 100_000_000_000, 100_000_000_001, 'common.amountTooLarge'],
+  ['description', 'a'.repeat(200), 'a'.repeat(201), 'common.nameTooLong'],
+])(
+  'updateLoad accepts %s at its limit and refuses it past that',
+  async (field, limitValue, excessValue, code) => {
+    const company = await TestCompany.create();
+    const { id: loadId } = await company.add('loads');
+    const updateField = (value: unknown) =>
+      callFunctionAs(company.manager, 'updateLoad', { loadId, changes: { [field]: value } });
+
+    await updateField(limitValue);
+
+    await expect(updateField(excessValue)).rejects.toMatchObject({ code });
+    expect((await company.read('loads', loadId))[field]).toEqual(limitValue);
+  },
+);
+
 test('cancelLoad succeeds again on a retry', async () => {
   const company = await TestCompany.create();
   const load = await company.add('loads');

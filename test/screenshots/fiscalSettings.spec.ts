@@ -40,4 +40,12 @@ captureScreens('fiscal set-up', 'emptyCompany', async ({ app, texts: { sefaz, co
   await app.press(common.actions.add);
   await app.findText(sefaz.taxes.removeRate).scrollIntoViewIfNeeded();
   await capture('fiscal-taxes-other-state');
+  await app.press(sefaz.taxes.removeRate);
+
+  for (const regime of ['simples', 'simplesRegular'] as const) {
+    await app.press(new RegExp(`^${sefaz.fields.taxRegime}`));
+    if (regime === 'simples') await capture('fiscal-regimes');
+    await app.findText(sefaz.regimeHints[regime]).click();
+    await capture(`fiscal-taxes-${regime}`);
+  }
 });

@@ -2,23 +2,33 @@ import { chooseFiles } from '../e2e/support/chooseFiles';
 import { buildInvoiceXml, OTHER_ROUTE } from '../fixtures/invoiceXml';
 import { captureScreens } from './captureScreens';
 
-captureScreens('invoice import', 'emptyCompany', async ({ app, texts: { invoices }, capture }) => {
-  await capture('invoice-import-empty', '/invoices/import');
-  await chooseFiles(app, invoices.chooseFiles, {
-    'nfe-4821.xml': buildInvoiceXml(4821),
-    'nfe-4822.xml': buildInvoiceXml(4822),
-  });
-  await capture('invoice-import-preview');
+captureScreens(
+  'invoice import',
+  'emptyCompany',
+  async ({ app, texts: { invoices }, capture, captureNow }) => {
+    await capture('invoice-import-empty', '/invoices/import');
+    await chooseFiles(app, invoices.chooseFiles, {
+      'nfe-4821.xml': buildInvoiceXml(4821),
+      'nfe-4822.xml': buildInvoiceXml(4822),
+    });
+    await capture('invoice-import-preview');
 
-  await chooseFiles(app, invoices.addFiles, {
-    'nfe-4821 (1).xml': buildInvoiceXml(4821),
-    'nfe-4830.xml': buildInvoiceXml(4830, OTHER_ROUTE),
-    'danfe-4821.pdf': '%PDF-1.7',
-  });
-  await capture('invoice-import-problems');
-  await app.findText(invoices.createCustomer).scrollIntoViewIfNeeded();
-  await capture('invoice-import-no-weight');
+    await chooseFiles(app, invoices.addFiles, {
+      'nfe-4821 (1).xml': buildInvoiceXml(4821),
+      'nfe-4830.xml': buildInvoiceXml(4830, OTHER_ROUTE),
+      'danfe-4821.pdf': '%PDF-1.7',
+    });
+    await capture('invoice-import-problems');
+    await app.findText(invoices.createCustomer).scrollIntoViewIfNeeded();
+    await capture('invoice-import-no-weight');
 
-  await app.findText(invoices.targets.existing).click();
-  await capture('invoice-import-existing');
-});
+    await app.findText(invoices.targets.existing).click();
+    await capture('invoice-import-existing');
+
+    await app.findText(invoices.targets.new).click();
+    await app.page.route('**/documents:commit*', () => undefined);
+    await app.press(invoices.createLoads_other.replace('{{count}}', '2'));
+    await app.expectText(invoices.creating_other);
+    await captureNow('invoice-import-progress');
+  },
+);

@@ -52,6 +52,8 @@ interface StoredDocument {
   code: '100' | '101' | '132';
   protocol: string;
   protocolXml: string;
+  /** One `procEventoCTe` or `procEventoMDFe` per registered event. */
+  eventXmls: string[];
 }
 
 /** A tax authority on the loopback interface. It requires a client certificate and verifies each signature. */
@@ -98,28 +100,34 @@ export class SefazServer {
     const signatureCode =
       isSigned && !isSignatureValid(xml, clientCertificate.toString()) ? '297' : undefined;
     const presetCode = Number(scriptedReply) ? scriptedReply : signatureCode;
-    const [code, protocolXml = ''] = presetCode ? [presetCode] : this.processRequest(service, name, xml);
+    const [code, detailXml = ''] = presetCode ? [presetCode] : this.processRequest(service, name, xml);
 
     const status = `<cStat>${code}</cStat><xMotivo>${STATUS_TEXTS[code]}</xMotivo>`;
-    const content = service === 'event' ? `<infEvento>${status}</infEvento>` : status + protocolXml;
     const namespace = `http://www.portalfiscal.inf.br/${name.toLowerCase()}`;
-    const body = wrapInEnvelope(`<result><ret xmlns="${namespace}">${content}</ret></result>`);
+    const content =
+      service === 'event'
+        ? buildEventReceipt(name, xml, code)
+        : `<ret xmlns="${namespace}">${status}${detailXml}</ret>`;
+    const body = wrapInEnvelope(`<result>${content}</result>`);
     if (scriptedReply === 'lostReply') response.destroy();
     else if (scriptedReply === 'cutReply') response.write(body.slice(0, 200), () => response.destroy());
     else response.end(body);
   }
 
-  private processRequest(service: Service, name: string, xml: string): [code: string, protocolXml?: string] {
+  private processRequest(service: Service, name: string, xml: string): [code: string, detailXml?: string] {
     if (service === 'status') return ['107'];
     const message = parseXml(xml);
     if (service === 'reception') return this.receiveDocument(name, message);
 
     const document = this.documents.get(String(findText(message, `ch${name}`)));
     if (!document) return ['217'];
-    if (service === 'query') return [document.code, document.protocolXml];
+    if (service === 'query') return [document.code, document.protocolXml + document.eventXmls.join('')];
     if (findText(message, 'nProt') !== document.protocol) return ['222'];
     if (document.code !== '100') return [document.code === '101' ? '218' : '631'];
     document.code = findText(message, 'tpEvento') === '110111' ? '101' : '132';
+    document.eventXmls.push(
+      `<procEvento${name} versao="${findText(message, '@versao')}">${xml}${buildEventReceipt(name, xml, '135')}</procEvento${name}>`,
+    );
     return ['135'];
   }
 
@@ -137,9 +145,21 @@ export class SefazServer {
       `<dhRecbto>2027-01-11T09:30:00-03:00</dhRecbto><nProt>${protocol}</nProt>` +
       `<digVal>${findText(message, 'DigestValue')}</digVal><cStat>100</cStat>` +
       `<xMotivo>Autorizado o uso &amp; vinculado</xMotivo></infProt></prot${name}>`;
-    this.documents.set(accessKey, { code: '100', protocol, protocolXml });
+    this.documents.set(accessKey, { code: '100', protocol, protocolXml, eventXmls: [] });
     return ['100', protocolXml];
   }
+}
+
+/** The `retEventoCTe` or `retEventoMDFe` that answers `eventXml` with the `cStat` `code`. */
+export function buildEventReceipt(name: string, eventXml: string, code: string): string {
+  const event = parseXml(eventXml);
+  const copyElement = (tag: string): string => `<${tag}>${findText(event, tag)}</${tag}>`;
+  return (
+    `<retEvento${name} xmlns="http://www.portalfiscal.inf.br/${name.toLowerCase()}" versao="${findText(event, '@versao')}">` +
+    `<infEvento>${copyElement('tpAmb')}<verAplic>TEST</verAplic>${copyElement('cOrgao')}` +
+    `<cStat>${code}</cStat><xMotivo>${STATUS_TEXTS[code]}</xMotivo>${copyElement(`ch${name}`)}${copyElement('tpEvento')}` +
+    `<dhRegEvento>2027-01-11T10:00:00-03:00</dhRegEvento><nProt>135279000000001</nProt></infEvento></retEvento${name}>`
+  );
 }
 
 function wrapInEnvelope(content: string): string {

@@ -2,6 +2,7 @@ import type { TaxDocument } from '@eixo/domain';
 import pTimeout from 'p-timeout';
 
 import type {
+  EventRegistration,
   FiscalGateway,
   IssuedDocument,
   SendReply,
@@ -17,7 +18,7 @@ export interface Attempt {
 }
 
 /** `rejected` refers to the pending event when the document has one. */
-export type Outcome = SendReply | { status: 'cancelled' | 'closed' };
+export type Outcome = SendReply | EventRegistration;
 
 /** Sends the document or its pending event. A retry first asks whether an earlier attempt took effect. */
 export async function contactAuthority(
@@ -41,18 +42,17 @@ export async function contactAuthority(
 
   if (request.attemptCount > 1) {
     const reply = await awaitReply(gateway.queryDocument(issuedDocument));
-    if (reply.status === 'cancelled' || reply.status === 'closed') return { status: reply.status };
-    if (reply.status === 'unavailable' || (reply.status === 'authorized' && !pendingEvent)) return reply;
+    const hadNoEffect =
+      reply.status === 'notFound' || (reply.status === 'authorized' && pendingEvent !== null);
+    if (!hadNoEffect) return reply;
   }
   if (!pendingEvent) return awaitReply(gateway.sendDocument(issuedDocument));
 
   if (protocol === null) throw new Error(`Tax document ${id} has a pending event but no protocol.`);
   const authorizedDocument = { ...issuedDocument, protocol };
-  const reply = await awaitReply(
+  return awaitReply(
     pendingEvent === 'cancel'
       ? gateway.cancelDocument(authorizedDocument, document.cancellationReason)
       : gateway.closeManifest(authorizedDocument, new Date(request.requestedAt)),
   );
-  if (reply.status !== 'registered') return reply;
-  return { status: pendingEvent === 'cancel' ? 'cancelled' : 'closed' };
 }

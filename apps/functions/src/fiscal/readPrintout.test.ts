@@ -61,10 +61,10 @@ test('XML without an authorization is an error', () => {
 describe('a document from the production gateway', () => {
   const credentials = { ...createCompanyIdentity(createRootIdentity()), chainPem: '' };
 
-  function signAndRead(subject) {
+  function signAndRead(subject, settings = COMPLETE_SETTINGS) {
     const issuedAt = new Date('2027-01-11T12:00:00Z');
     const identity = { environment: 'production', issuedAt, series: 1, number: 7, randomCode: '10203040' };
-    const signed = buildSignedDocument(subject, { ...identity, settings: COMPLETE_SETTINGS }, credentials);
+    const signed = buildSignedDocument(subject, { ...identity, settings }, credentials);
     const xml = attachFakeProtocol(subject.kind, signed.xml, {
       ...signed,
       protocol: '1',
@@ -85,6 +85,15 @@ describe('a document from the production gateway', () => {
       recipient: { taxId: RECIPIENT.taxId },
       invoiceKeys: subject.load.invoiceKeys,
       documentTotal: (totalCents / 100).toFixed(2),
+    });
+  });
+
+  test('a Simples Nacional CT-e prints the IBS and CBS of the DAS', () => {
+    const { values } = signAndRead(buildTransportSubject(), { ...COMPLETE_SETTINGS, taxRegime: 'simples' });
+
+    expect(values).toMatchObject({
+      reformTaxes: null,
+      simplesTaxes: { ibs: { rate: '0.0152', amount: '0.47' }, cbs: { rate: '1.3785', amount: '42.32' } },
     });
   });
 

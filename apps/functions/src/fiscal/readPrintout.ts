@@ -60,18 +60,19 @@ function readParty(party: XmlElement): PrintedParty {
   };
 }
 
+function readTax(group: XmlElement, name: string): PrintedTax {
+  return { rate: group.getText(`g${name}/p${name}`), amount: group.getText(`g${name}/v${name}`) };
+}
+
 function readTransportBody(content: XmlElement): Body<TransportPrintout> {
   const ide = content.get('ide');
   const cargo = content.get('infCTeNorm/infCarga');
   const icms = content.get('imp/ICMS/*');
   const reformTaxes = content.get('imp/IBSCBS/gIBSCBS');
+  const simplesTaxes = content.get('imp/IBSCBS/gTribSN');
   const payerRole = ide.getText('toma3/toma', 'toma4/toma');
   const readPlace = (suffix: string): string =>
     [`UF${suffix}`, `xMun${suffix}`].flatMap((name) => ide.listTexts(name)).join(' - ');
-  const readReformTax = (name: string): PrintedTax => ({
-    rate: reformTaxes.getText(`g${name}/p${name}`),
-    amount: reformTaxes.getText(`g${name}/v${name}`),
-  });
 
   return {
     kind: 'transport',
@@ -111,10 +112,13 @@ function readTransportBody(content: XmlElement): Body<TransportPrintout> {
     reformTaxes: reformTaxes.isPresent
       ? {
           base: reformTaxes.getText('vBC'),
-          stateIbs: readReformTax('IBSUF'),
-          cityIbs: readReformTax('IBSMun'),
-          cbs: readReformTax('CBS'),
+          stateIbs: readTax(reformTaxes, 'IBSUF'),
+          cityIbs: readTax(reformTaxes, 'IBSMun'),
+          cbs: readTax(reformTaxes, 'CBS'),
         }
+      : null,
+    simplesTaxes: simplesTaxes.isPresent
+      ? { ibs: readTax(simplesTaxes, 'IBSSN'), cbs: readTax(simplesTaxes, 'CBSSN') }
       : null,
     documentTotal: content.getText('imp/vTotDFe'),
     invoiceKeys: content.listTexts('infCTeNorm/infDoc/infNFe/chave'),

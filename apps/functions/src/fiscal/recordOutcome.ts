@@ -52,6 +52,7 @@ export async function recordOutcome(
   await transaction.update('taxDocumentContents', document.id, {
     request: null,
     ...(outcome.status === 'authorized' && { xml: outcome.xml }),
+    ...('eventXml' in outcome && { eventXml: outcome.eventXml }),
   });
   const settledDocument = await transaction.update('taxDocuments', document.id, {
     pendingEvent: null,

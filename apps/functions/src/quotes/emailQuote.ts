@@ -7,15 +7,19 @@ import { sendCompanyMailOnce } from '../core/sendCompanyMailOnce';
 export const emailQuote = defineMemberCallable(
   { roles: PERMISSIONS.quotes.write, requestSchema: emailQuoteRequestSchema },
   async (context, { messageId, quoteId, to, locale }) => {
-    const { quote, company } = await context.runTransaction(async (transaction) => {
+    const { quote, company, fiscalSettings } = await context.runTransaction(async (transaction) => {
       const quote = await transaction.get('quotes', quoteId);
       assertQuoteOpen(quote, await transaction.getToday());
-      return { quote, company: await transaction.get('companies', quote.companyId) };
+      return {
+        quote,
+        company: await transaction.get('companies', quote.companyId),
+        fiscalSettings: await transaction.find('fiscalSettings', quote.companyId),
+      };
     });
 
     await sendCompanyMailOnce(context, company, messageId, {
       to,
-      ...renderQuoteDocument(quote, company, locale),
+      ...renderQuoteDocument(quote, company, fiscalSettings, locale),
     });
 
     await context.runTransaction(async (transaction) => {

@@ -1,8 +1,8 @@
 import { addCalendarDays, DomainError, formatReference } from '../core';
 import type { Customer } from '../customers/schemas';
 import { cancelEntry } from '../finance/cancellation';
-import { buildEntryFields, getPaymentStatus } from '../finance/entries';
-import type { FinanceEntry } from '../finance/schemas';
+import { buildEntryFields } from '../finance/entries';
+import { listLoadReceivables, repriceLoadReceivables } from '../finance/loadReceivables';
 import type { Load } from '../loads/schemas';
 import type { RecordTransaction } from '../records';
 import { getTaxDocumentSubjectId } from './issuance';
@@ -16,7 +16,7 @@ export async function billLoadNow(
 ): Promise<void> {
   if (await transaction.isReplay('financeEntries', receivableId, { loadId })) return;
   const load = await transaction.get('loads', loadId);
-  if (await findLiveReceivable(transaction, loadId)) return;
+  if ((await listLoadReceivables(transaction, loadId)).length > 0) return;
   if (load.status === 'cancelled') throw new DomainError('fiscal.loadCancelled');
 
   const charge = await transaction.find('loadCharges', loadId);
@@ -28,7 +28,7 @@ export async function billLoadNow(
   await createReceivable(transaction, load, receivableId, documentCents || charge.amountCents);
 }
 
-/** Sets the load's live receivable to the total of the authorized `document`, or creates it. */
+/** Sets the load's live receivable, or its instalments, to the total of the authorized `document`, or creates it. */
 export async function billTransportDocument(
   transaction: RecordTransaction,
   document: TaxDocument,
@@ -37,16 +37,14 @@ export async function billTransportDocument(
   if (totalCents === 0) return;
 
   const load = await transaction.get('loads', getTaxDocumentSubjectId(document));
-  const receivable = await findLiveReceivable(transaction, load.id);
-  if (!receivable) return createReceivable(transaction, load, `${document.id}-receivable`, totalCents);
+  const receivables = await listLoadReceivables(transaction, load.id);
+  if (receivables.length === 0)
+    return createReceivable(transaction, load, `${document.id}-receivable`, totalCents);
 
   const customer = await getCustomer(transaction, load);
-  const amountCents = Math.max(0, totalCents - receivable.writtenOffCents);
-  await transaction.update('financeEntries', receivable.id, {
+  await repriceLoadReceivables(transaction, receivables, totalCents, {
     customerId: customer.id,
     partyName: customer.name,
-    amountCents,
-    status: getPaymentStatus(amountCents, receivable.paidCents),
   });
 }
 
@@ -56,24 +54,16 @@ export async function cancelUnpaidReceivable(
   document: TaxDocument,
 ): Promise<void> {
   if ((await getBillableCents(transaction, document)) === 0) return;
-  const receivable = await findLiveReceivable(transaction, getTaxDocumentSubjectId(document));
-  if (receivable?.paidCents === 0) await cancelEntry(transaction, receivable.id);
+  const receivables = await listLoadReceivables(transaction, getTaxDocumentSubjectId(document));
+  const [firstReceivable] = receivables;
+  if (firstReceivable && receivables.every(({ paidCents }) => paidCents === 0))
+    await cancelEntry(transaction, firstReceivable.id);
 }
 
 /** 0 for a document from the test environment, and for one of a load without a charge. */
 async function getBillableCents(transaction: RecordTransaction, document: TaxDocument): Promise<number> {
   if (document.environment === 'test') return 0;
   return (await transaction.get('taxDocumentContents', document.id)).totalCents;
-}
-
-async function findLiveReceivable(
-  transaction: RecordTransaction,
-  loadId: string,
-): Promise<FinanceEntry | null> {
-  const charge = await transaction.find('loadCharges', loadId);
-  if (!charge?.receivableId) return null;
-  const receivable = await transaction.get('financeEntries', charge.receivableId);
-  return receivable.status === 'cancelled' ? null : receivable;
 }
 
 async function getCustomer(transaction: RecordTransaction, { customerId }: Load): Promise<Customer> {

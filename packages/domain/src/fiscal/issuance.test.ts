@@ -54,3 +54,13 @@ test('a cancellation reason becomes one line before its length is checked', () =
   });
   expect(cancellationInputSchema.safeParse({ reason: `Erro${' '.repeat(20)}meu` }).success).toBe(false);
 });
+
+test.each([
+  ['14 letters', 'a'.repeat(14), 'fiscal.reasonTooShort'],
+  ['15 letters', 'a'.repeat(15), undefined],
+  ['255 letters', 'a'.repeat(255), undefined],
+  ['256 letters', 'a'.repeat(256), 'fiscal.reasonTooLong'],
+  ['14 letters and emoji', `${'a'.repeat(14)} 🚚🚚`, 'fiscal.reasonTooShort'],
+])('a cancellation reason of %s has the expected error', (_title, reason, expectedCode) => {
+  expect(cancellationInputSchema.safeParse({ reason }).error?.issues[0].message).toBe(expectedCode);
+});

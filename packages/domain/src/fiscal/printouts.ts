@@ -53,8 +53,10 @@ export interface TransportPrintout extends PrintoutHeader {
   serviceValue: string;
   receivableValue: string;
   icms: PrintedTax & { situation: string; isSimplesNacional: boolean; base: string; baseReduction: string };
-  /** `null` without an IBS/CBS group. */
+  /** `null` unless IBS and CBS are paid under the regular regime. */
   reformTaxes: { base: string; stateIbs: PrintedTax; cityIbs: PrintedTax; cbs: PrintedTax } | null;
+  /** `null` unless IBS and CBS are paid under Simples Nacional. */
+  simplesTaxes: { ibs: PrintedTax; cbs: PrintedTax } | null;
   documentTotal: string;
   invoiceKeys: string[];
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { idSchema } from '../core';
+import { toFiscalText } from '../sefaz/fiscalText';
 import type { MissingField } from '../sefaz/missingFields';
 import { type TaxDocument, taxDocumentSchema } from './schemas';
 
@@ -21,13 +22,15 @@ export interface IssueTaxDocumentResult {
 
 export const taxDocumentRequestSchema = z.object({ documentId: idSchema });
 
-/** The authority takes a justification of 15 to 255 characters on one line. */
+export const CANCELLATION_REASON_LENGTH = { min: 15, max: 255 };
+
+/** The authority takes one line of Latin-1, so other characters do not count toward the minimum. */
 export const cancellationInputSchema = z.object({
   reason: z
     .string('common.required')
     .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-    .min(15, 'fiscal.reasonTooShort')
-    .max(255, 'fiscal.reasonTooLong'),
+    .max(CANCELLATION_REASON_LENGTH.max, 'fiscal.reasonTooLong')
+    .refine((text) => toFiscalText(text).length >= CANCELLATION_REASON_LENGTH.min, 'fiscal.reasonTooShort'),
 });
 
 export const cancelTaxDocumentRequestSchema = taxDocumentRequestSchema.extend(cancellationInputSchema.shape);

@@ -49,6 +49,8 @@ export const taxDocumentContentSchema = recordSchema.extend({
   totalCents: centsSchema,
   /** The signed request until authorization, and the authorized XML after it. */
   xml: z.string(),
+  /** The signed cancellation or closing with its receipt, when the authority returned them. */
+  eventXml: z.string().nullish(),
   /** The retry state of the issuance or event that the authority has not answered yet. */
   request: z
     .object({

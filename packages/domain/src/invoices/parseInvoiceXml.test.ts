@@ -130,6 +130,12 @@ describe('readInvoiceFile', () => {
     expect(errors).toMatchObject([{ code: 'invoices.wrongEncoding' }]);
   });
 
+  test('reads a file of exactly 5 MB', async () => {
+    const bytes = Buffer.alloc(5_000_000, ' ');
+    bytes.write(buildInvoiceXml(1));
+    expect((await readBytes(bytes)).invoices).toHaveLength(1);
+  });
+
   test('refuses an oversized file without reading it', async () => {
     const file = { fileName: 'big.xml', byteCount: 5_000_001, readBytes: jest.fn() };
     expect((await readInvoiceFile(file)).errors).toMatchObject([{ code: 'invoices.tooLarge' }]);

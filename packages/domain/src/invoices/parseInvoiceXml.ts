@@ -3,7 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { DomainError, type ErrorCode } from '../core';
 import type { ParsedInvoices } from './invoice';
 import { readInvoice } from './readInvoice';
-import { listDescendants, type XmlNode } from './xmlNodes';
+import { getText, listDescendants, type XmlNode } from './xmlNodes';
 
 /** The element that identifies each document that users mistake for an invoice. */
 const OTHER_DOCUMENTS: [elementName: string, code: ErrorCode][] = [
@@ -37,9 +37,11 @@ export function parseInvoiceXml(text: string): ParsedInvoices {
 
   collectError(() => {
     const root = parseDocument(text.trim());
-    const protocols = listDescendants(root, 'infProt');
+    const protocolsByKey = new Map(
+      listDescendants(root, 'infProt').map((protocol) => [getText(protocol, 'chNFe'), protocol]),
+    );
     for (const element of listInvoiceElements(root))
-      collectError(() => result.invoices.push(readInvoice(element, protocols)));
+      collectError(() => result.invoices.push(readInvoice(element, protocolsByKey)));
   });
   return result;
 }

@@ -23,8 +23,8 @@ const FREIGHT_PAYERS = new Map<string, InvoicePartyRole>([
   ['1', 'recipient'],
 ]);
 
-/** Reads one `infNFe`. `protocols` are the file's `infProt` elements. */
-export function readInvoice(element: XmlNode, protocols: XmlNode[]): Invoice {
+/** Reads one `infNFe`. `protocolsByKey` holds the file's `infProt` elements. */
+export function readInvoice(element: XmlNode, protocolsByKey: ReadonlyMap<string, XmlNode>): Invoice {
   const identification = findChild(element, 'ide');
   const model = getText(identification, 'mod');
   if (model === CONSUMER_RECEIPT_MODEL) throw new DomainError('invoices.consumerReceipt');
@@ -33,7 +33,7 @@ export function readInvoice(element: XmlNode, protocols: XmlNode[]): Invoice {
   if (!accessKey) throw new DomainError('invoices.invalidKey');
 
   const number = getAccessKeyNumber(accessKey);
-  const protocol = protocols.find((candidate) => getText(candidate, 'chNFe') === accessKey);
+  const protocol = protocolsByKey.get(accessKey);
   if (protocol && !AUTHORIZED_STATUS_CODES.includes(getText(protocol, 'cStat')))
     throw new DomainError('invoices.notAuthorized', { number, reason: getText(protocol, 'xMotivo') });
 

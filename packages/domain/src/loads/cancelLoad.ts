@@ -1,5 +1,6 @@
 import { DomainError } from '../core';
 import { cancelEntry } from '../finance/cancellation';
+import { listLoadReceivables } from '../finance/loadReceivables';
 import { isLiveTaxDocument } from '../fiscal/schemas';
 import type { RecordTransaction } from '../records';
 import { removeTripLoad } from '../trips';
@@ -14,12 +15,10 @@ export async function cancelLoad(transaction: RecordTransaction, loadId: string)
 
   if (load.trip) await removeTripLoad(transaction, load.trip.id, loadId);
 
-  const charge = await transaction.find('loadCharges', loadId);
-  if (charge?.receivableId) {
-    const receivable = await transaction.get('financeEntries', charge.receivableId);
-    if (receivable.paidCents > 0) throw new DomainError('loads.receivableHasPayments');
-    await cancelEntry(transaction, receivable.id);
-  }
+  const receivables = await listLoadReceivables(transaction, loadId);
+  if (receivables.some(({ paidCents }) => paidCents > 0))
+    throw new DomainError('loads.receivableHasPayments');
+  if (receivables[0]) await cancelEntry(transaction, receivables[0].id);
 
   await transaction.update('loads', loadId, { status: 'cancelled' });
 }

@@ -1,4 +1,5 @@
 import { buildInvoiceKey } from '../../../../dev/seed/recordBuilders';
+import { SENDER } from '../../../../test/fixtures/fiscalSubjects';
 import { MemoryStore } from '../../../../test/support/memoryStore';
 import type { FinanceEntry } from '../finance';
 import type { Trip } from '../trips';
@@ -137,6 +138,26 @@ describe('updateLoad', () => {
   ])('a load with %j refuses %j', async (overrides, changes, code) => {
     addLoad(overrides);
     await expect(editLoad(changes)).rejects.toMatchObject({ code });
+  });
+
+  describe('under an authorized document', () => {
+    const senderWithoutPostalCode = { ...SENDER, address: { ...SENDER.address, postalCode: '' } };
+
+    test('the NCM and an empty postcode can be entered', async () => {
+      addLoad({ taxDocument: AUTHORIZED, sender: senderWithoutPostalCode });
+      await editLoad({ productCode: '94033000', sender: SENDER });
+      expect(readLoad()).toMatchObject({ productCode: '94033000', sender: SENDER });
+    });
+
+    test.each([
+      ['a stated postcode', SENDER, { ...SENDER, address: { ...SENDER.address, postalCode: '01001000' } }],
+      ['a name together with an empty postcode', senderWithoutPostalCode, { ...SENDER, name: 'Papel Norte' }],
+    ])('%s cannot change', async (_title, sender, changedSender) => {
+      addLoad({ taxDocument: AUTHORIZED, sender });
+      await expect(editLoad({ sender: changedSender })).rejects.toMatchObject({
+        code: 'loads.lockedByDocument',
+      });
+    });
   });
 
   test('a rejected document locks nothing', async () => {

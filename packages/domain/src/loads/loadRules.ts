@@ -1,3 +1,5 @@
+import { deepEqual } from 'fast-equals';
+
 import { isLiveTaxDocument } from '../fiscal/schemas';
 import type { LoadInput } from './loadInput';
 import type { Load, LoadCharge } from './schemas';
@@ -15,7 +17,6 @@ const DOCUMENT_FIELDS: (keyof LoadInput)[] = [
   'invoiceKeys',
   'sender',
   'recipient',
-  'productCode',
   'chargeCents',
 ];
 
@@ -37,6 +38,20 @@ export function listLockedLoadFields(load: Load, charge: LoadCharge | null = nul
   }
   // Invoice keys stay editable after departure, since the document may yet have to be corrected and issued.
   return hasLoadDeparted(load) ? ['volumeCount'] : [];
+}
+
+/** Whether `changes` alter a locked field. A party's empty postcode can still be filled in, since a manifest needs it. */
+export function changesLockedField(
+  load: Load,
+  charge: LoadCharge | null,
+  changes: Partial<LoadInput>,
+): boolean {
+  return listLockedLoadFields(load, charge).some((field) => {
+    if (!(field in changes)) return false;
+    if (field !== 'sender' && field !== 'recipient') return true;
+    const party = changes[field];
+    return !party || !deepEqual(load[field], { ...party, address: { ...party.address, postalCode: '' } });
+  });
 }
 
 /** Whether `changes` void the load's check. The order of the keys does not matter. */

@@ -1,5 +1,7 @@
-import type { RecordMetadata } from '../core';
-import type { Load } from './schemas';
+import { EMPTY_ADDRESS, type RecordMetadata } from '../core';
+import type { Load, Party } from './schemas';
+
+export const EMPTY_PARTY: Party = { name: '', taxId: '', stateRegistration: '', address: EMPTY_ADDRESS };
 
 /** The fields of a draft with nothing filled in. */
 export const EMPTY_LOAD: Omit<Load, keyof RecordMetadata | 'number'> = {

@@ -1,8 +1,10 @@
 import { DomainError } from '../core';
+import { sumAmountCents } from '../finance/entries';
+import { listLoadReceivables, repriceLoadReceivables } from '../finance/loadReceivables';
 import { isLiveTaxDocument } from '../fiscal/schemas';
 import { getChangedFields, type RecordTransaction } from '../records';
 import type { LoadInput, UpdateLoadRequest } from './loadInput';
-import { listLockedLoadFields, listMissingLoadFields, requiresNewCheck } from './loadRules';
+import { changesLockedField, listMissingLoadFields, requiresNewCheck } from './loadRules';
 import { EMPTY_LOAD } from './newLoad';
 import type { Load, LoadStatus } from './schemas';
 
@@ -58,7 +60,7 @@ export async function updateLoad(transaction: RecordTransaction, request: Update
   if (load.status === 'cancelled') throw new DomainError('loads.cancelled');
 
   const changes = getChangedFields({ ...load, chargeCents: charge?.amountCents || null }, request.changes);
-  if (listLockedLoadFields(load, charge).some((field) => field in changes)) {
+  if (changesLockedField(load, charge, changes)) {
     throw new DomainError(
       isLiveTaxDocument(load.taxDocument) ? 'loads.lockedByDocument' : 'loads.lockedByDeparture',
     );
@@ -82,7 +84,7 @@ export async function updateLoad(transaction: RecordTransaction, request: Update
       receivableId: charge?.receivableId ?? null,
     });
   }
-  if (charge?.receivableId) await updateReceivable(transaction, charge.receivableId, updatedLoad, changes);
+  await updateReceivables(transaction, updatedLoad, changes);
 }
 
 function getStatusAfterEdit(
@@ -98,22 +100,21 @@ function getStatusAfterEdit(
   return voidsCheck ? 'awaitingCheck' : load.status;
 }
 
-/** Keeps the receivable's amount and party equal to the load's, for as long as nothing of it is settled. */
-async function updateReceivable(
+/** Keeps the amount and party of the load's receivables equal to its own, for as long as nothing of them is settled. */
+async function updateReceivables(
   transaction: RecordTransaction,
-  receivableId: string,
   load: Load,
   { chargeCents, customerId }: Partial<LoadInput>,
 ): Promise<void> {
   if (chargeCents === undefined && customerId === undefined) return;
-  const receivable = await transaction.get('financeEntries', receivableId);
-  if (receivable.paidCents > 0 || receivable.writtenOffCents > 0)
+  const receivables = await listLoadReceivables(transaction, load.id);
+  if (receivables.length === 0) return;
+  if (receivables.some(({ paidCents, writtenOffCents }) => paidCents > 0 || writtenOffCents > 0))
     throw new DomainError('loads.receivableSettled');
 
-  const amountCents = chargeCents === undefined ? receivable.amountCents : chargeCents;
-  if (!amountCents || !load.customerId) throw new DomainError('loads.billed');
-  await transaction.update('financeEntries', receivableId, {
-    amountCents,
+  const totalCents = chargeCents === undefined ? sumAmountCents(receivables) : chargeCents;
+  if (!totalCents || !load.customerId) throw new DomainError('loads.billed');
+  await repriceLoadReceivables(transaction, receivables, totalCents, {
     customerId: load.customerId,
     partyName: load.customerName,
   });

@@ -11,6 +11,8 @@ import {
   localeSchema,
   renderDocument,
 } from '../core';
+import { type FiscalSettings, toFiscalSettingsFields } from '../sefaz/settings';
+import { addsIbsCbs } from '../sefaz/taxes';
 import type { Company } from '../team/schemas';
 import { calculateFreight } from './freight';
 import type { Quote } from './schemas';
@@ -39,6 +41,7 @@ const ENGLISH_LABELS = {
   fees: 'Fees',
   total: 'Total freight',
   validUntil: 'Valid until',
+  addedTaxes: 'IBS and CBS are not included. They are added on the CT-e.',
 };
 
 const LABELS: Record<Locale, typeof ENGLISH_LABELS> = {
@@ -59,6 +62,7 @@ const LABELS: Record<Locale, typeof ENGLISH_LABELS> = {
     fees: 'Taxas',
     total: 'Total do frete',
     validUntil: 'Válida até',
+    addedTaxes: 'IBS e CBS não estão inclusos e serão somados no CT-e.',
   },
 };
 
@@ -66,6 +70,7 @@ const LABELS: Record<Locale, typeof ENGLISH_LABELS> = {
 export function renderQuoteDocument(
   quote: Quote,
   company: Company,
+  fiscalSettings: FiscalSettings | null,
   locale: Locale,
 ): { subject: string; text: string; html: Html } {
   const labels = LABELS[locale];
@@ -74,6 +79,7 @@ export function renderQuoteDocument(
   const subject = `${labels.title} ${reference} · ${company.name}`;
   const breakdown = calculateFreight(quote);
   const total = formatMoney(quote.totalCents);
+  const notes = addsIbsCbs(toFiscalSettingsFields(fiscalSettings)) ? [labels.addedTaxes] : [];
 
   const details: [label: string, value: string][] = [
     [labels.customer, quote.customerName],
@@ -118,14 +124,15 @@ export function renderQuoteDocument(
         <td>${labels.total}</td>
         <td class="amount">${total}</td>
       </tr>
-    </table>`;
+    </table>
+    ${notes.map((note) => html`<p class="muted">${note}</p>`)}`;
   const textLines = [...details, ...prices, [labels.total, total]].map(
     ([label, value]) => `${label}: ${value}`,
   );
 
   return {
     subject,
-    text: [subject, '', ...textLines].join('\n'),
+    text: [subject, '', ...textLines, ...notes].join('\n'),
     html: renderDocument({ locale, company, title: reference, subtitle: formatDate(quote.quoteDate), body }),
   };
 }

@@ -57,7 +57,15 @@ describe('createQuote', () => {
     expect(store.list('counters')).toMatchObject([{ lastNumber: 1 }]);
   });
 
+  test('stores a total of exactly R$ 1 billion', async () => {
+    await runOperation((transaction) =>
+      createQuote(transaction, 'quote', { ...INPUT, feesCents: 99_999_800_000 }),
+    );
+    expect(store.read('quotes', 'quote').totalCents).toBe(100_000_000_000);
+  });
+
   test.each([
+    [{ feesCents: 99_999_800_001 }, 'common.amountTooLarge'],
     [{ validUntil: '2027-01-10' }, 'quotes.validityInPast'],
     [{ distanceKm: 100_000_000, ratePerKm: 100 }, 'common.amountTooLarge'],
     [{ customerId: 'missing' }, 'common.notFound'],

@@ -8,6 +8,7 @@ export const FISCAL_SETTING_SECTIONS = {
   icmsRates: 'taxes',
   otherStateIcmsRate: 'taxes',
   ibsCbsRates: 'taxes',
+  simplesRates: 'taxes',
   insurance: 'insurance',
   technicalContact: 'contact',
 } as const;

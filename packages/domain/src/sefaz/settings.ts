@@ -9,18 +9,19 @@ import {
   normalizeIdentifier,
   optionalEmailSchema,
   percentSchema,
-  type RecordMetadata,
   recordSchema,
   shortTextSchema,
 } from '../core';
 import { fiscalEnvironmentSchema } from '../fiscal/schemas';
 import { rntrcSchema } from '../trips/schemas';
 
-export const TAX_REGIMES = ['normal', 'simples'] as const;
+/** `simplesRegular` is Simples Nacional with the option to pay IBS and CBS under the regular regime. */
+export const TAX_REGIMES = ['normal', 'simples', 'simplesRegular'] as const;
+export type TaxRegime = (typeof TAX_REGIMES)[number];
 export const MAX_CERTIFICATE_BYTES = 50_000;
 
 const icmsRateSchema = percentSchema.multipleOf(0.01, 'common.tooManyDecimals');
-const ibsCbsRateSchema = percentSchema.multipleOf(0.0001, 'sefaz.tooManyRateDecimals');
+const preciseRateSchema = percentSchema.multipleOf(0.0001, 'sefaz.tooManyRateDecimals');
 const seriesSchema = countSchema.max(889, 'sefaz.invalidSeries');
 const documentNumberSchema = countSchema.min(1, 'common.notPositive');
 const optionalCnpjSchema = shortTextSchema
@@ -47,9 +48,13 @@ export const fiscalSettingsInputSchema = z.object({
     .array(z.object({ state: z.string().length(2, 'common.required'), ratePct: icmsRateSchema }))
     .refine((rates) => new Set(rates.map(({ state }) => state)).size === rates.length, 'sefaz.repeatedState')
     .max(27),
-  ibsStatePct: ibsCbsRateSchema.nullable(),
-  ibsCityPct: ibsCbsRateSchema.nullable(),
-  cbsPct: ibsCbsRateSchema.nullable(),
+  ibsStatePct: preciseRateSchema.nullable(),
+  ibsCityPct: preciseRateSchema.nullable(),
+  cbsPct: preciseRateSchema.nullable(),
+  /** Each tax's share of the effective Simples Nacional rate, as a percentage of the freight. */
+  simplesIbsPct: preciseRateSchema.nullable(),
+  simplesCbsPct: preciseRateSchema.nullable(),
+  simplesIcmsPct: preciseRateSchema.nullable(),
   transportSeries: seriesSchema,
   transportFirstNumber: documentNumberSchema,
   manifestSeries: seriesSchema,
@@ -68,16 +73,17 @@ export const fiscalSettingsInputSchema = z.object({
 });
 export type FiscalSettingsInput = z.infer<typeof fiscalSettingsInputSchema>;
 
-/** Its `id` equals its `companyId`. */
+/** Its `id` equals its `companyId`. Read it through `toFiscalSettingsFields`, since it can lack the optional rates. */
 export const fiscalSettingsSchema = recordSchema.extend({
-  ...fiscalSettingsInputSchema.shape,
+  ...fiscalSettingsInputSchema.partial({ simplesIbsPct: true, simplesCbsPct: true, simplesIcmsPct: true })
+    .shape,
   /** Public facts of the A1 certificate. Its key is in `fiscalCertificates`, which no client reads. */
   certificate: z
     .object({ holderName: shortTextSchema, taxId: shortTextSchema, expiresAt: instantSchema })
     .nullable(),
 });
 export type FiscalSettings = z.infer<typeof fiscalSettingsSchema>;
-export type FiscalSettingsFields = Omit<FiscalSettings, keyof RecordMetadata>;
+export type FiscalSettingsFields = FiscalSettingsInput & Pick<FiscalSettings, 'certificate'>;
 
 export const EMPTY_FISCAL_SETTINGS: FiscalSettingsFields = {
   environment: 'test',
@@ -93,6 +99,9 @@ export const EMPTY_FISCAL_SETTINGS: FiscalSettingsFields = {
   ibsStatePct: null,
   ibsCityPct: null,
   cbsPct: null,
+  simplesIbsPct: null,
+  simplesCbsPct: null,
+  simplesIcmsPct: null,
   transportSeries: 1,
   transportFirstNumber: 1,
   manifestSeries: 1,
@@ -107,6 +116,11 @@ export const EMPTY_FISCAL_SETTINGS: FiscalSettingsFields = {
   technicalContactPhone: '',
   certificate: null,
 };
+
+/** `settings` is `null` until the first save. */
+export function toFiscalSettingsFields(settings: FiscalSettings | null): FiscalSettingsFields {
+  return { ...EMPTY_FISCAL_SETTINGS, ...settings };
+}
 
 /** Holds only the changed fields. */
 export const saveFiscalSettingsRequestSchema = fiscalSettingsInputSchema.partial();

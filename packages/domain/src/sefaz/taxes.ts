@@ -48,16 +48,21 @@ export function findIcmsRate(
   return settings.icmsOtherStateRates.find(({ state }) => state === originState)?.ratePct ?? null;
 }
 
-function applyRate(baseCents: number, ratePct: number): TaxAmount {
+/** Whether the company's CT-e adds IBS and CBS to the freight. False until it has entered their rates. */
+export function addsIbsCbs({ taxRegime, cbsPct }: FiscalSettingsFields): boolean {
+  return taxRegime !== 'simples' && cbsPct !== null;
+}
+
+export function applyTaxRate(baseCents: number, ratePct: number): TaxAmount {
   return { ratePct, amountCents: roundCents(new Big(baseCents).times(ratePct).div(100)) };
 }
 
 export function calculateTransportTaxes(serviceCents: number, rates: TransportTaxRates): TransportTaxes {
-  const icms = applyRate(serviceCents, rates.icmsPct);
+  const icms = applyTaxRate(serviceCents, rates.icmsPct);
   const ibsCbsBaseCents = serviceCents - icms.amountCents;
-  const ibsState = applyRate(ibsCbsBaseCents, rates.ibsStatePct);
-  const ibsCity = applyRate(ibsCbsBaseCents, rates.ibsCityPct);
-  const cbs = applyRate(ibsCbsBaseCents, rates.cbsPct);
+  const ibsState = applyTaxRate(ibsCbsBaseCents, rates.ibsStatePct);
+  const ibsCity = applyTaxRate(ibsCbsBaseCents, rates.ibsCityPct);
+  const cbs = applyTaxRate(ibsCbsBaseCents, rates.cbsPct);
   const totalCents = serviceCents + ibsState.amountCents + ibsCity.amountCents + cbs.amountCents;
   return { icms, ibsCbsBaseCents, ibsState, ibsCity, cbs, totalCents };
 }

@@ -1,5 +1,5 @@
 import type { RecordTransaction } from '../records';
-import { EMPTY_FISCAL_SETTINGS, type FiscalSettingsFields } from './settings';
+import { type FiscalSettingsFields, toFiscalSettingsFields } from './settings';
 
 /** Applies `changes` to the company's settings, which the first save creates. */
 export async function updateFiscalSettings(
@@ -7,6 +7,6 @@ export async function updateFiscalSettings(
   changes: Partial<FiscalSettingsFields>,
 ): Promise<void> {
   const { companyId } = transaction.actor;
-  const settings = (await transaction.find('fiscalSettings', companyId)) ?? EMPTY_FISCAL_SETTINGS;
+  const settings = toFiscalSettingsFields(await transaction.find('fiscalSettings', companyId));
   await transaction.upsert('fiscalSettings', companyId, { ...settings, ...changes });
 }

@@ -98,10 +98,17 @@ export interface AuthorizedReply {
   xml: string;
 }
 
+/** A cancellation or closing that the authority holds. */
+export interface EventRegistration {
+  status: 'cancelled' | 'closed';
+  /** The signed event with its receipt, or `null` when the reply lacks either. */
+  eventXml: string | null;
+}
+
 export type SendReply = AuthorizedReply | RejectedReply | UnavailableReply;
-export type QueryReply = AuthorizedReply | { status: 'cancelled' | 'closed' | 'notFound' } | UnavailableReply;
+export type QueryReply = AuthorizedReply | EventRegistration | { status: 'notFound' } | UnavailableReply;
 export type ServiceReply = { status: 'available' } | UnavailableReply;
-export type EventReply = { status: 'registered' } | RejectedReply | UnavailableReply;
+export type EventReply = EventRegistration | RejectedReply | UnavailableReply;
 
 /** The tax authority. It resolves duplicate-request statuses itself, so a repeated request gets the first one's reply. */
 export interface FiscalGateway {

@@ -1,10 +1,21 @@
 import { randomInt } from 'node:crypto';
 
-import { DomainError, type FiscalSettings } from '@eixo/domain';
+import {
+  DomainError,
+  type FiscalSettings,
+  type FiscalSettingsFields,
+  toFiscalSettingsFields,
+} from '@eixo/domain';
 
 import type { Dependencies } from '../../core/dependencies';
 import { type Authority, getOfficialServiceUrl } from './authority/endpoints';
-import { type AuthorityReply, readAuthorization, readReply, STATUS_CODES } from './authority/replies';
+import {
+  type AuthorityReply,
+  readAuthorization,
+  readEventRegistration,
+  readReply,
+  STATUS_CODES,
+} from './authority/replies';
 import { postSoapRequest } from './authority/soapClient';
 import {
   decryptCredentials,
@@ -56,10 +67,10 @@ export function createSefazGateway({
   getServiceUrl = getOfficialServiceUrl,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: SefazGatewayOptions): FiscalGateway {
-  async function loadSettings(companyId: string): Promise<FiscalSettings> {
+  async function loadSettings(companyId: string): Promise<FiscalSettingsFields> {
     const snapshot = await firestore.collection('fiscalSettings').doc(companyId).get();
     if (!snapshot.exists) throw new DomainError('sefaz.notSetUp');
-    return snapshot.data() as FiscalSettings;
+    return toFiscalSettingsFields(snapshot.data() as FiscalSettings);
   }
 
   async function loadCredentials(companyId: string): Promise<Credentials> {
@@ -106,8 +117,10 @@ export function createSefazGateway({
     );
     if (reply.status === 'unavailable') return reply;
     if (STATUS_CODES.authorized.includes(reply.code)) return readAuthorization(document, reply);
-    if (STATUS_CODES.cancelled.includes(reply.code)) return { status: 'cancelled' };
-    if (STATUS_CODES.closed.includes(reply.code)) return { status: 'closed' };
+    if (STATUS_CODES.cancelled.includes(reply.code))
+      return readEventRegistration(document.kind, 'cancelled', reply.body);
+    if (STATUS_CODES.closed.includes(reply.code))
+      return readEventRegistration(document.kind, 'closed', reply.body);
     if (STATUS_CODES.notOnFile.includes(reply.code)) return { status: 'notFound' };
     // A refused query says nothing about the document.
     return { status: 'unavailable', reason: reply.reason };
@@ -118,11 +131,12 @@ export function createSefazGateway({
     const xml = signEvent(document, event, clock.now(), credentials);
     const reply = await callService(getAuthority(document), 'event', xml, credentials);
     if (reply.status === 'unavailable') return reply;
-    if (STATUS_CODES.eventRegistered.includes(reply.code)) return { status: 'registered' };
+    if (STATUS_CODES.eventRegistered.includes(reply.code))
+      return readEventRegistration(document.kind, event.resultingStatus, reply.body, xml);
     if (STATUS_CODES.duplicateEvent.includes(reply.code)) {
       const queryReply = await queryDocument(document);
-      if (queryReply.status === 'unavailable') return queryReply;
-      if (queryReply.status === event.resultingStatus) return { status: 'registered' };
+      if (queryReply.status === 'unavailable' || queryReply.status === event.resultingStatus)
+        return queryReply;
     }
     return { status: 'rejected', reason: reply.reason };
   }

@@ -50,4 +50,7 @@ export const LAYOUTS: Record<DocumentKind, Layout> = {
   },
 };
 
+/** `tpEvento`, by the status that the event gives its document. */
+export const EVENT_TYPE_CODES = { cancelled: '110111', closed: '110112' } as const;
+
 export const ENVIRONMENT_CODES = { production: '1', test: '2' } as const;

@@ -21,14 +21,14 @@ export function wrapXml(root: XmlElement): string {
   return verbatimBuilder.build(root);
 }
 
-/** Every value stays a string. The content of `verbatimElement` stays markup, in its `#text`. */
-export function parseXml(xml: string, verbatimElement?: string): unknown {
+/** Every value stays a string. The content of each of `verbatimElements` stays markup, in its `#text`. */
+export function parseXml(xml: string, ...verbatimElements: string[]): unknown {
   return new XMLParser({
     ...ATTRIBUTE_OPTIONS,
     removeNSPrefix: true,
     parseTagValue: false,
     htmlEntities: true,
-    stopNodes: verbatimElement ? [`*.${verbatimElement}`] : [],
+    stopNodes: verbatimElements.map((name) => `*.${name}`),
   }).parse(xml);
 }
 

@@ -3,3 +3,4 @@ export * from './model/useLoadActions';
 export * from './model/useLoadForm';
 export * from './ui/FiscalFields';
 export * from './ui/InvoiceKeysField';
+export * from './ui/ManifestFields';

@@ -80,6 +80,19 @@ function ImportPreviewScreen({ files, pickFiles, clearFiles }: InvoiceFiles): Re
   const saveLabel =
     target === 'new' ? t('invoices.createLoads', { count: drafts.length || 1 }) : t('invoices.addToLoad');
 
+  // The preview would list the invoices of each created load as duplicates.
+  if (save.progress) {
+    return (
+      <Screen title={t('invoices.title')}>
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('invoices.creating', { count: save.progress.loadCount })}
+          hint={t('invoices.creatingProgress', save.progress)}
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       title={t('invoices.title')}

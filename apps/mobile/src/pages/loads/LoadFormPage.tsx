@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLoadWithCharge } from '@/entities/load';
 import { CustomerPickerField } from '@/features/customers';
-import { FiscalFields, InvoiceKeysField, useLoadForm } from '@/features/loads';
+import { FiscalFields, InvoiceKeysField, ManifestFields, useLoadForm } from '@/features/loads';
 import { FieldRow, Input, leaveSavedForm, NumberField, TextField } from '@/shared/form';
 import { goBack } from '@/shared/navigation';
 import { Notice } from '@/shared/ui';
@@ -35,6 +35,14 @@ function LoadForm({ load, charge }: { load?: Load; charge: LoadCharge | null }):
   });
   const { control } = form;
   const lockedFields = new Set(load && listLockedLoadFields(load, charge));
+  // A link to a missing fiscal field puts that section first, where it is visible without scrolling.
+  const startsWithFiscalFields = section === 'fiscal';
+  const fiscalFields =
+    load && lockedFields.has('sender') ? (
+      <ManifestFields control={control} load={load} />
+    ) : (
+      <FiscalFields form={form} isInitiallyOpen={startsWithFiscalFields} />
+    );
 
   return (
     <FormScreen
@@ -42,6 +50,7 @@ function LoadForm({ load, charge }: { load?: Load; charge: LoadCharge | null }):
       form={form}
       submits={[{ label: t('loads.save'), action: submit }]}
     >
+      {startsWithFiscalFields && fiscalFields}
       {load && lockedFields.size > 0 && (
         <Notice
           tone="info"
@@ -106,7 +115,7 @@ function LoadForm({ load, charge }: { load?: Load; charge: LoadCharge | null }):
         />
       </FieldRow>
       <InvoiceKeysField form={form} loadId={loadId} isLocked={lockedFields.has('invoiceKeys')} />
-      {!lockedFields.has('sender') && <FiscalFields form={form} isInitiallyOpen={section === 'fiscal'} />}
+      {!startsWithFiscalFields && fiscalFields}
     </FormScreen>
   );
 }

@@ -10,13 +10,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeCustomer } from '@/entities/customer';
-import { EntryRow } from '@/entities/financeEntry';
+import { EntryRow, listLoadEntries } from '@/entities/financeEntry';
 import { InvoiceKeyList } from '@/entities/load';
 import { QuoteRow, RouteEnds } from '@/entities/quote';
 import type { Action } from '@/shared/feedback';
 import { useFormatter } from '@/shared/i18n';
 import { canOpenRoute } from '@/shared/navigation';
-import { useCurrentUser, useRecord } from '@/shared/session';
+import { useCurrentUser, useLocalQuery, useRecord } from '@/shared/session';
 import { Badge, Card, Divider, Row, RowGroup, Section, ValueRow } from '@/shared/ui';
 
 /** Opens the load's form, or is `undefined` when the user cannot edit the load. */
@@ -123,47 +123,29 @@ export function BillingSection({
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const openEditor = useEditHandler(load);
-  const receivable = useRecord('financeEntries', charge?.receivableId ?? null).data;
-  const unbilledBadge = <Badge label={t('loads.billing.unbilled')} tone="warning" />;
+  const { freightEntries = [], extraEntries = [] } = useLocalQuery(listLoadEntries, load.id).data ?? {};
+  const isUnbilled = !charge?.receivableId;
+  const chargeCents = charge?.amountCents;
+  const canBill = isUnbilled && Boolean(chargeCents) && load.customerId !== null;
 
-  if (charge?.receivableId) {
-    return (
-      <Section title={t('loads.billing.title')}>
-        {receivable && (
-          <RowGroup>
-            <EntryRow entry={receivable} />
-          </RowGroup>
-        )}
-      </Section>
-    );
-  }
-  if (!charge?.amountCents) {
-    return (
-      <Section title={t('loads.billing.title')}>
-        <RowGroup>
-          <Row
-            icon="wallet-outline"
-            title={t('loads.billing.noCharge')}
-            subtitle={t('loads.billing.noChargeHint')}
-            trailing={unbilledBadge}
-            onPress={openEditor}
-          />
-        </RowGroup>
-      </Section>
-    );
-  }
   return (
     <Section
       title={t('loads.billing.title')}
-      action={load.customerId !== null && { label: t('loads.actions.bill'), onPress: bill.run }}
+      action={canBill && { label: t('loads.actions.bill'), onPress: bill.run }}
     >
       <RowGroup>
-        <Row
-          icon="wallet-outline"
-          title={formatMoney(charge.amountCents)}
-          subtitle={t('loads.fields.charge')}
-          trailing={unbilledBadge}
-        />
+        {isUnbilled && (
+          <Row
+            icon="wallet-outline"
+            title={chargeCents ? formatMoney(chargeCents) : t('loads.billing.noCharge')}
+            subtitle={t(chargeCents ? 'loads.fields.charge' : 'loads.billing.noChargeHint')}
+            trailing={<Badge label={t('loads.billing.unbilled')} tone="warning" />}
+            onPress={chargeCents ? undefined : openEditor}
+          />
+        )}
+        {[...freightEntries, ...extraEntries].map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
       </RowGroup>
     </Section>
   );

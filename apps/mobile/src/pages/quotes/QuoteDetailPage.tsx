@@ -87,7 +87,9 @@ function QuoteDetail({ quote }: { quote: Quote }): ReactNode {
           <Text variant="caption" color="muted">
             {t('quotes.price.total')}
           </Text>
-          <Text variant="display">{formatMoney(quote.totalCents)}</Text>
+          <Text variant="display" fitsWidth>
+            {formatMoney(quote.totalCents)}
+          </Text>
         </Column>
         <RouteEnds origin={quote.origin} destination={quote.destination} />
       </SummaryCard>

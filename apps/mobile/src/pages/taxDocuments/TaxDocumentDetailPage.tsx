@@ -10,6 +10,7 @@ import {
   type TaxDocumentAction,
   TaxDocumentBadge,
   TaxDocumentNotice,
+  useIsAbandoned,
 } from '@/entities/taxDocument';
 import {
   CancelTaxDocumentSheet,
@@ -42,6 +43,7 @@ function TaxDocumentDetail({ document }: { document: TaxDocument }): ReactNode {
   const close = useCloseManifest(document);
   const sharePrintout = useSharePrintout(document);
   const shareXml = useShareXml(document);
+  const isAbandoned = useIsAbandoned(document);
   const [isCancelling, setIsCancelling] = useState(false);
 
   const { kind, number, reference, subjectName } = document;
@@ -95,9 +97,9 @@ function TaxDocumentDetail({ document }: { document: TaxDocument }): ReactNode {
         headline={
           stage === 'authorized'
             ? t(`fiscal.${kind}.authorizedHeadline`)
-            : t(`fiscal.detail.headlines.${stage}`)
+            : t(`fiscal.detail.headlines.${isAbandoned ? 'abandoned' : stage}`)
         }
-        subtitle={document.cancellationReason}
+        subtitle={isAbandoned ? t('fiscal.detail.unusedNumber') : document.cancellationReason}
       />
       <TaxDocumentNotice document={document} />
       {kind === 'transport' && canReadContent && hasAuthorizedXml(document) && (

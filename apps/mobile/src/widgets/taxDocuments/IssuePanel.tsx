@@ -7,7 +7,11 @@ import { MissingFieldList } from '@/entities/fiscalSettings';
 import { useIssueTaxDocument } from '@/features/taxDocuments';
 import { ActionError } from '@/shared/feedback';
 import { useErrorMessage } from '@/shared/i18n';
+import { canOpenRoute } from '@/shared/navigation';
+import { useCurrentUser } from '@/shared/session';
 import { Button, Notice, Text } from '@/shared/ui';
+
+const FISCAL_SETTINGS_PATH = '/company/fiscal';
 
 /** A load can have 2,000 malformed keys. */
 const MAX_SHOWN_PROBLEM_COUNT = 5;
@@ -30,6 +34,7 @@ export function IssuePanel({
   isCorrection,
 }: IssuePanelProps): ReactNode {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   const getErrorMessage = useErrorMessage();
   const issue = useIssueTaxDocument(kind, subjectId);
   const [showsProblems, setShowsProblems] = useState(false);
@@ -57,7 +62,15 @@ export function IssuePanel({
           <MissingFieldList fields={issue.missingFields} />
         </>
       )}
-      <ActionError action={issue} />
+      {issue.error?.code === 'sefaz.notSetUp' && canOpenRoute(role, FISCAL_SETTINGS_PATH) ? (
+        <Notice
+          tone="warning"
+          message={t('sefaz.notSetUp')}
+          action={{ label: t('sefaz.open'), onPress: () => router.push(FISCAL_SETTINGS_PATH) }}
+        />
+      ) : (
+        <ActionError action={issue} />
+      )}
       <Button
         label={isCorrection ? t('fiscal.issueAgain') : t(`fiscal.${kind}.issue`)}
         variant="secondary"

@@ -1,5 +1,5 @@
-import type { AuthorizedReply, IssuedDocument, UnavailableReply } from '../FiscalGateway';
-import { type DocumentKind, LAYOUTS } from '../layouts';
+import type { AuthorizedReply, EventRegistration, IssuedDocument, UnavailableReply } from '../FiscalGateway';
+import { type DocumentKind, EVENT_TYPE_CODES, LAYOUTS } from '../layouts';
 import { findElements, findText, parseXml, wrapXml, XML_DECLARATION } from '../xml';
 
 /** Values of `cStat`. */
@@ -27,6 +27,8 @@ export interface AuthorityReply {
   reason: string;
   /** The content of `protCTe` or `protMDFe`, exactly as received. */
   protocolXml?: string;
+  /** The whole SOAP response. */
+  body: string;
 }
 
 /** Reads a SOAP response. Anything but a decision of the authority leaves the request's effect unknown. */
@@ -46,13 +48,13 @@ export function readReply(
   if (STATUS_CODES.serviceDown.includes(code)) return { status: 'unavailable', reason };
   if (STATUS_CODES.rateLimited.includes(code))
     return { status: 'unavailable', reason, retryAfterMs: RATE_LIMIT_BLOCK_MS };
-  return { status: 'answered', code, reason, protocolXml };
+  return { status: 'answered', code, reason, protocolXml, body };
 }
 
 /** Joins the signed document to its protocol, provided that the protocol is for these very bytes. */
 export function readAuthorization(
   { kind, accessKey, xml }: IssuedDocument,
-  { protocolXml = '', reason }: AuthorityReply,
+  { protocolXml = '', reason }: Pick<AuthorityReply, 'protocolXml' | 'reason'>,
 ): AuthorizedReply | UnavailableReply {
   const { name, prefix, namespace, version } = LAYOUTS[kind];
   const protocolElements = parseXml(protocolXml);
@@ -76,4 +78,35 @@ export function readAuthorization(
     authorizedAt: new Date(receivedAt),
     xml: isJoinedAlready ? xml : XML_DECLARATION + joinedXml,
   };
+}
+
+/**
+ * Joins the event that gave the document its `status` to the event's receipt. The reply to a query holds both, among
+ * the document's other events. The reply to an event holds only the receipt, so `sentEventXml` supplies the event.
+ */
+export function readEventRegistration(
+  kind: DocumentKind,
+  status: EventRegistration['status'],
+  body: string,
+  sentEventXml?: string,
+): EventRegistration {
+  const { name, namespace, version } = LAYOUTS[kind];
+  const [eventElement, receiptElement] = [`evento${name}`, `retEvento${name}`];
+  const envelope = parseXml(body, eventElement, receiptElement);
+  const findMarkup = (elementName: string): string | undefined => {
+    const content = findElements(envelope, elementName)
+      .map((element) => findText(element, '#text'))
+      .find((xml) => xml && findText(parseXml(xml), 'tpEvento') === EVENT_TYPE_CODES[status]);
+    return (
+      content && wrapXml({ [elementName]: { '@xmlns': namespace, '@versao': version, '#text': content } })
+    );
+  };
+
+  const event = sentEventXml ?? findMarkup(eventElement);
+  const receipt = findMarkup(receiptElement);
+  if (!event || !receipt) return { status, eventXml: null };
+  const joinedXml = wrapXml({
+    [`procEvento${name}`]: { '@xmlns': namespace, '@versao': version, '#text': event + receipt },
+  });
+  return { status, eventXml: XML_DECLARATION + joinedXml };
 }

@@ -1,27 +1,22 @@
-import { DomainError, toFiscalText } from '@eixo/domain';
+import { CANCELLATION_REASON_LENGTH, toFiscalText } from '@eixo/domain';
 
 import type { Credentials } from '../certificates/readCertificateFile';
 import type { AuthorizedDocument } from '../FiscalGateway';
-import { ENVIRONMENT_CODES, LAYOUTS } from '../layouts';
+import { ENVIRONMENT_CODES, EVENT_TYPE_CODES, LAYOUTS } from '../layouts';
 import { formatStateTime, getIssuerState } from '../states';
 import { buildXml, findElements, parseXml, type XmlElement } from '../xml';
 import { requireValue } from './elements';
 import { signXml } from './signXml';
 
-const REASON_LENGTH = { min: 15, max: 255 };
-
 export interface FiscalEvent {
-  typeCode: string;
   detail: XmlElement;
   /** The status that a query reports once the event is registered. */
   resultingStatus: 'cancelled' | 'closed';
 }
 
 export function buildCancellationEvent({ kind, protocol }: AuthorizedDocument, reason: string): FiscalEvent {
-  const justification = toFiscalText(reason, REASON_LENGTH.max);
-  if (justification.length < REASON_LENGTH.min) throw new DomainError('sefaz.reasonTooShort');
+  const justification = toFiscalText(reason, CANCELLATION_REASON_LENGTH.max);
   return {
-    typeCode: '110111',
     resultingStatus: 'cancelled',
     detail: {
       [`evCanc${LAYOUTS[kind].name}`]: { descEvento: 'Cancelamento', nProt: protocol, xJust: justification },
@@ -34,7 +29,6 @@ export function buildClosingEvent(manifest: AuthorizedDocument, closedAt: Date):
   const cityCodes = findElements(parseXml(manifest.xml), 'cMunDescarga').map(String);
   const cityCode = requireValue(cityCodes.at(-1), 'cMunDescarga');
   return {
-    typeCode: '110112',
     resultingStatus: 'closed',
     detail: {
       evEncMDFe: {
@@ -50,11 +44,12 @@ export function buildClosingEvent(manifest: AuthorizedDocument, closedAt: Date):
 
 export function signEvent(
   { kind, environment, accessKey }: AuthorizedDocument,
-  { typeCode, detail }: FiscalEvent,
+  { resultingStatus, detail }: FiscalEvent,
   now: Date,
   credentials: Credentials,
 ): string {
   const { name, namespace, version, eventSequenceLength } = LAYOUTS[kind];
+  const typeCode = EVENT_TYPE_CODES[resultingStatus];
   // A document is cancelled or closed once, so the sequence number is always 1.
   const sequenceNumber = '1';
   const xml = buildXml({

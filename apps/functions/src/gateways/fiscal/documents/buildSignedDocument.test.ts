@@ -76,16 +76,41 @@ describe('CT-e', () => {
     expect([getElement('CFOP'), getElement('ICMS')]).toMatchObject([expectedCfop, expectedIcms]);
   });
 
-  test('states no tax amounts under Simples Nacional', () => {
+  test('under Simples Nacional, states IBS and CBS at the effective rates and adds neither', () => {
     const { totalCents, getElement } = buildDocument(buildTransportSubject(), {
       taxRegime: 'simples',
       cbsPct: null,
     });
-    expect([getElement('CRT'), getElement('imp'), totalCents]).toEqual([
+    expect([getElement('CRT'), getElement('tpRegimeIBSCBS'), totalCents]).toEqual(['1', undefined, 307_000]);
+    expect(getElement('imp')).toEqual({
+      ICMS: { ICMSSN: { CST: '90', indSN: '1' } },
+      IBSCBS: {
+        CST: '000',
+        cClassTrib: '000001',
+        gTribSN: {
+          gIBSSN: { pIBSSN: '0.0152', vIBSSN: '0.47' },
+          gCBSSN: { pCBSSN: '1.3785', vCBSSN: '42.32' },
+        },
+      },
+      vTotDFe: '3070.00',
+    });
+  });
+
+  test('under hybrid Simples, adds IBS and CBS on a base without the ICMS of the DAS', () => {
+    const { totalCents, getElement } = buildDocument(buildTransportSubject(), {
+      taxRegime: 'simplesRegular',
+    });
+    expect([getElement('CRT'), getElement('tpRegimeIBSCBS'), getElement('gTribSN'), totalCents]).toEqual([
       '1',
-      { ICMS: { ICMSSN: { CST: '90', indSN: '1' } } },
-      307_000,
+      '1',
+      undefined,
+      338_263,
     ]);
+    expect(getElement('imp')).toMatchObject({
+      ICMS: { ICMSSN: { CST: '90' } },
+      IBSCBS: { gIBSCBS: { vBC: '2977.44', vIBS: '2.98', gCBS: { vCBS: '309.65' } } },
+      vTotDFe: '3382.63',
+    });
   });
 
   test.each([

@@ -1,19 +1,10 @@
-import {
-  calculateTransportTaxes,
-  findIcmsRate,
-  type FiscalEnvironment,
-  type FiscalSettingsFields,
-  type Party,
-  type StatePair,
-  type TaxAmount,
-  toFiscalText,
-  type TransportTaxes,
-} from '@eixo/domain';
+import { type FiscalEnvironment, type Party, type TaxRegime, toFiscalText } from '@eixo/domain';
 
 import type { TransportSubject } from '../FiscalGateway';
 import { ENVIRONMENT_CODES, LAYOUTS } from '../layouts';
 import { formatStateTime, getStateIbgeCode } from '../states';
 import type { XmlElement } from '../xml';
+import { buildTaxes } from './buildTaxes';
 import {
   APPLICATION_VERSION,
   buildAddress,
@@ -31,7 +22,11 @@ import { EXEMPT_REGISTRATION, getPayer, isIcmsContributor, normalizeParty, type 
 
 /** Rules 646 to 649 require this name in the test environment. */
 const TEST_PARTY_NAME = 'CTE EMITIDO EM AMBIENTE DE HOMOLOGACAO - SEM VALOR FISCAL';
-const REGIME_CODES = { simples: '1', normal: '3' } as const;
+const REGIME_ELEMENTS: Record<TaxRegime, XmlElement> = {
+  normal: { CRT: '3' },
+  simples: { CRT: '1' },
+  simplesRegular: { CRT: '1', tpRegimeIBSCBS: '1' },
+};
 const PAYER_CODES = { sender: '0', recipient: '3', thirdParty: '4' } as const;
 const PIECE_UNIT = '03';
 
@@ -42,11 +37,11 @@ export function buildTransportDocument(subject: TransportSubject, context: Docum
   const recipient = normalizeParty(requireValue(subject.load.recipient, 'load.recipient'));
   const serviceCents = requireValue(subject.chargeCents, 'chargeCents');
   const states = { originState: sender.address.state, destinationState: recipient.address.state };
-  const taxes = settings.taxRegime === 'normal' ? calculateTaxes(serviceCents, settings, states) : null;
+  const taxes = buildTaxes(serviceCents, settings, states);
 
   const elements = {
     ide: buildIdentification(context, sender, recipient, getPayer(subject)),
-    emit: { ...buildIssuer(subject.company, settings), CRT: REGIME_CODES[settings.taxRegime] },
+    emit: { ...buildIssuer(subject.company, settings), ...REGIME_ELEMENTS[settings.taxRegime] },
     rem: { ...buildParty(sender, environment), enderReme: buildAddress(sender.address) },
     dest: { ...buildParty(recipient, environment), enderDest: buildAddress(recipient.address) },
     vPrest: {
@@ -54,13 +49,7 @@ export function buildTransportDocument(subject: TransportSubject, context: Docum
       vRec: formatCents(serviceCents),
       Comp: { xNome: 'FRETE', vComp: formatCents(serviceCents) },
     },
-    imp: taxes
-      ? {
-          ICMS: buildIcms(taxes.icms, serviceCents, states.originState === settings.address.state),
-          IBSCBS: buildIbsCbs(taxes),
-          vTotDFe: formatCents(taxes.totalCents),
-        }
-      : { ICMS: { ICMSSN: { CST: '90', indSN: '1' } } },
+    imp: taxes.elements,
     infCTeNorm: {
       infCarga: buildCargo(subject),
       infDoc: { infNFe: subject.load.invoiceKeys.map((key) => ({ chave: key })) },
@@ -68,20 +57,7 @@ export function buildTransportDocument(subject: TransportSubject, context: Docum
     },
     infRespTec: buildTechnicalContact(settings),
   };
-  return { elements, totalCents: taxes?.totalCents ?? serviceCents };
-}
-
-function calculateTaxes(
-  serviceCents: number,
-  settings: FiscalSettingsFields,
-  states: StatePair,
-): TransportTaxes {
-  return calculateTransportTaxes(serviceCents, {
-    icmsPct: requireValue(findIcmsRate(settings, states), 'ICMS rate'),
-    ibsStatePct: requireValue(settings.ibsStatePct, 'ibsStatePct'),
-    ibsCityPct: requireValue(settings.ibsCityPct, 'ibsCityPct'),
-    cbsPct: requireValue(settings.cbsPct, 'cbsPct'),
-  });
+  return { elements, totalCents: taxes.totalCents };
 }
 
 function buildIdentification(
@@ -139,33 +115,6 @@ function buildParty(party: Party, environment: FiscalEnvironment): XmlElement {
     ...buildTaxId(party.taxId),
     IE: party.stateRegistration || undefined,
     xNome: environment === 'test' ? TEST_PARTY_NAME : toFiscalText(party.name),
-  };
-}
-
-/** ICMS is owed to the state where the service starts. */
-function buildIcms(icms: TaxAmount, baseCents: number, startsInIssuerState: boolean): XmlElement {
-  if (icms.ratePct === 0) return { ICMS45: { CST: '40' } };
-  const [base, rate, amount] = [
-    formatCents(baseCents),
-    icms.ratePct.toFixed(2),
-    formatCents(icms.amountCents),
-  ];
-  return startsInIssuerState
-    ? { ICMS00: { CST: '00', vBC: base, pICMS: rate, vICMS: amount } }
-    : { ICMSOutraUF: { CST: '90', vBCOutraUF: base, pICMSOutraUF: rate, vICMSOutraUF: amount } };
-}
-
-function buildIbsCbs({ ibsCbsBaseCents, ibsState, ibsCity, cbs }: TransportTaxes): XmlElement {
-  return {
-    CST: '000', // Taxed in full
-    cClassTrib: '000001',
-    gIBSCBS: {
-      vBC: formatCents(ibsCbsBaseCents),
-      gIBSUF: { pIBSUF: ibsState.ratePct.toFixed(4), vIBSUF: formatCents(ibsState.amountCents) },
-      gIBSMun: { pIBSMun: ibsCity.ratePct.toFixed(4), vIBSMun: formatCents(ibsCity.amountCents) },
-      vIBS: formatCents(ibsState.amountCents + ibsCity.amountCents),
-      gCBS: { pCBS: cbs.ratePct.toFixed(4), vCBS: formatCents(cbs.amountCents) },
-    },
   };
 }
 

@@ -1,6 +1,6 @@
 import {
   DomainError,
-  EMPTY_ADDRESS,
+  EMPTY_PARTY,
   findIcmsRate,
   type FiscalSettingsFields,
   formatReference,
@@ -20,7 +20,6 @@ import { getPayer, isIcmsContributor, normalizeParty } from './parties';
 
 const INVOICE_MODEL = '55';
 const FOREIGN_STATE = 'EX';
-const EMPTY_PARTY: Party = { name: '', taxId: '', stateRegistration: '', address: EMPTY_ADDRESS };
 
 /** The values that a CT-e for `subject` lacks, beyond the issuer's. Throws for a case outside the scope. */
 export function checkTransportDocument(

@@ -15,7 +15,6 @@ export interface DocumentContext extends DocumentIdentity {
 }
 
 export interface DocumentBody {
-  /** The content of the signed element. */
   elements: XmlElement;
   totalCents: number;
 }

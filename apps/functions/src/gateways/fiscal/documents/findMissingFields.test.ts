@@ -40,6 +40,20 @@ test('an empty set-up lacks the certificate, registration and rates of a CT-e', 
   );
 });
 
+test.each([
+  ['simples', ['simplesRates']],
+  ['simplesRegular', ['ibsCbsRates', 'simplesRates']],
+] as const)('a CT-e under %s needs %j', (taxRegime, expectedFields) => {
+  const settings = {
+    taxRegime,
+    icmsIntrastatePct: null,
+    cbsPct: null,
+    simplesCbsPct: null,
+    simplesIcmsPct: null,
+  };
+  expect(listFields(transport, settings)).toEqual(expectedFields.map((field) => `fiscalSettings.${field}`));
+});
+
 test('an expired certificate is missing', () => {
   expect(listFields(transport, {}, new Date('2100-01-01'))).toEqual(['fiscalSettings.certificate']);
 });
@@ -119,4 +133,13 @@ test.each<[string, FiscalSubject]>([
   ],
 ])('refuses %s by name', (name, subject) => {
   expect(() => listFields(subject)).toThrow(`sefaz.${name}`);
+});
+
+test('a manifest loads in at most 50 cities', () => {
+  const loads = Array.from({ length: 51 }, (_, index) => {
+    const address = { ...ADDRESSES.campinas, cityCode: String(3_500_000 + index) };
+    return buildManifestLoad(buildTransportSubject({ sender: { ...SENDER, address } }));
+  });
+  expect(listFields({ ...manifest, loads: loads.slice(1) })).toEqual([]);
+  expect(() => listFields({ ...manifest, loads })).toThrow('sefaz.tooManyLoadingCities');
 });

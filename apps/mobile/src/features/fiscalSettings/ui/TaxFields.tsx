@@ -1,4 +1,4 @@
-import { type FiscalSettingsInput, NEIGHBOURING_STATES, TAX_REGIMES } from '@eixo/domain';
+import { type FiscalSettingsInput, NEIGHBOURING_STATES, TAX_REGIMES, type TaxRegime } from '@eixo/domain';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,39 +28,61 @@ export function TaxFields({ control }: SettingsFieldsProps): ReactNode {
           description: t(`sefaz.regimeHints.${value}`),
         }))}
       />
-      {taxRegime === 'simples' ? (
-        <Notice tone="neutral" message={t('sefaz.taxes.simplesNote')} />
+      <Notice tone="info" message={t('sefaz.taxes.confirmRates')} />
+      {taxRegime === 'normal' ? (
+        <IcmsFields control={control} />
       ) : (
-        <RateFields control={control} />
+        <SimplesFields control={control} taxRegime={taxRegime} />
       )}
+      {taxRegime !== 'simples' && <IbsCbsFields control={control} />}
+      {taxRegime === 'normal' && <OtherStateRateFields control={control} />}
     </>
   );
 }
 
-function RateFields({ control }: SettingsFieldsProps): ReactNode {
+function IcmsFields({ control }: SettingsFieldsProps): ReactNode {
   const { t } = useTranslation();
   const bindField = useFieldProps(control);
   return (
-    <>
-      <Notice tone="info" message={t('sefaz.taxes.confirmRates')} />
-      <Section title={t('sefaz.taxes.icms')}>
-        <NumberField {...bindField('icmsIntrastatePct')} unit="%" hint={t('sefaz.taxes.intrastateHint')} />
-        <NumberField {...bindField('icmsInterstatePct')} unit="%" hint={t('sefaz.taxes.interstateHint')} />
-        <NumberField
-          {...bindField('icmsReducedInterstatePct')}
-          unit="%"
-          hint={t('sefaz.taxes.reducedHint')}
-        />
-      </Section>
-      <Section title={t('sefaz.taxes.ibsCbs')}>
+    <Section title={t('sefaz.taxes.icms')}>
+      <NumberField {...bindField('icmsIntrastatePct')} unit="%" hint={t('sefaz.taxes.intrastateHint')} />
+      <NumberField {...bindField('icmsInterstatePct')} unit="%" hint={t('sefaz.taxes.interstateHint')} />
+      <NumberField {...bindField('icmsReducedInterstatePct')} unit="%" hint={t('sefaz.taxes.reducedHint')} />
+    </Section>
+  );
+}
+
+function SimplesFields({ control, taxRegime }: SettingsFieldsProps & { taxRegime: TaxRegime }): ReactNode {
+  const { t } = useTranslation();
+  const bindField = useFieldProps(control);
+  return (
+    <Section title={t('sefaz.taxes.simples')}>
+      {taxRegime === 'simples' ? (
         <FieldRow>
-          <NumberField {...bindField('ibsStatePct')} unit="%" />
-          <NumberField {...bindField('ibsCityPct')} unit="%" />
+          <NumberField {...bindField('simplesIbsPct')} unit="%" />
+          <NumberField {...bindField('simplesCbsPct')} unit="%" />
         </FieldRow>
-        <NumberField {...bindField('cbsPct')} unit="%" hint={t('sefaz.taxes.cbsHint')} />
-      </Section>
-      <OtherStateRateFields control={control} />
-    </>
+      ) : (
+        <NumberField {...bindField('simplesIcmsPct')} unit="%" hint={t('sefaz.taxes.simplesIcmsHint')} />
+      )}
+      <Text variant="detail" color="muted">
+        {t('sefaz.taxes.simplesHint')}
+      </Text>
+    </Section>
+  );
+}
+
+function IbsCbsFields({ control }: SettingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const bindField = useFieldProps(control);
+  return (
+    <Section title={t('sefaz.taxes.ibsCbs')}>
+      <FieldRow>
+        <NumberField {...bindField('ibsStatePct')} unit="%" />
+        <NumberField {...bindField('ibsCityPct')} unit="%" />
+      </FieldRow>
+      <NumberField {...bindField('cbsPct')} unit="%" hint={t('sefaz.taxes.cbsHint')} />
+    </Section>
   );
 }
 

@@ -1,20 +1,12 @@
-import {
-  createCustomer,
-  createLoad,
-  DomainError,
-  formatReference,
-  getChangedFields,
-  type Load,
-  type LoadInput,
-  requiresNewCheck,
-  type UpdateLoadRequest,
-} from '@eixo/domain';
+import { DomainError, formatReference, type Load, requiresNewCheck } from '@eixo/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type InlineAction, useFeedback, useInlineAction } from '@/shared/feedback';
 import { useNewId } from '@/shared/services';
 import { useWorkspace } from '@/shared/session';
 
+import { addDraftToLoad, createDraftLoads } from '../api/saveDrafts';
 import type { LoadDraft } from './useInvoiceImport';
 
 interface SaveImportOptions {
@@ -23,34 +15,22 @@ interface SaveImportOptions {
   onSaved(loadIds: string[]): void;
 }
 
-/** Record ids derive from one id per screen, so a retry after a partial failure repeats no load or customer. */
-export function useSaveImport({ drafts, targetLoad, onSaved }: SaveImportOptions): InlineAction {
+interface SaveImportAction extends InlineAction {
+  /** `null` unless new loads are being created. */
+  progress: { createdCount: number; loadCount: number } | null;
+}
+
+export function useSaveImport({ drafts, targetLoad, onSaved }: SaveImportOptions): SaveImportAction {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { showMessage, confirm } = useFeedback();
   const importId = useNewId();
-
-  async function saveCustomer(draft: LoadDraft): Promise<Pick<Partial<LoadInput>, 'customerId'>> {
-    const { needsCustomer, knownCustomer, newCustomer, createsCustomer } = draft;
-    if (!needsCustomer) return {};
-    if (!newCustomer || !createsCustomer) return { customerId: knownCustomer?.id ?? null };
-    const customerId = `${importId}-${newCustomer.taxId}`;
-    await workspace.write(async (transaction) => {
-      // Several drafts can share a payer, and their invoices can spell it differently.
-      if (!(await transaction.find('customers', customerId)))
-        await createCustomer(transaction, customerId, newCustomer);
-    });
-    return { customerId };
-  }
+  const [progress, setProgress] = useState<SaveImportAction['progress']>(null);
 
   async function createLoads(): Promise<void> {
-    const loadIds: string[] = [];
-    for (const draft of drafts) {
-      const loadId = `${importId}-${draft.id}`;
-      const input = { ...draft.input, ...(await saveCustomer(draft)) };
-      await workspace.write((transaction) => createLoad(transaction, loadId, input));
-      loadIds.push(loadId);
-    }
+    const loadIds = await createDraftLoads(workspace, importId, drafts, (createdCount) =>
+      setProgress({ createdCount, loadCount: drafts.length }),
+    );
     showMessage(t('invoices.loadsCreated', { count: loadIds.length }));
     onSaved(loadIds);
   }
@@ -65,15 +45,16 @@ export function useSaveImport({ drafts, targetLoad, onSaved }: SaveImportOptions
       });
     if (requiresNewCheck(load, draft.input) && !(await confirmNewCheck())) return;
 
-    const changes = getChangedFields(load, { ...draft.input, ...(await saveCustomer(draft)) });
-    await workspace.call('updateLoad', { loadId: load.id, changes } satisfies UpdateLoadRequest);
+    await addDraftToLoad(workspace, importId, draft, load);
     showMessage(t('invoices.invoicesAdded', { reference }));
     onSaved([load.id]);
   }
 
-  return useInlineAction(async () => {
+  const action = useInlineAction(async () => {
     const [firstDraft] = drafts;
     if (!firstDraft) throw new DomainError('invoices.nothingToImport');
+    setProgress(null);
     await (targetLoad ? addToLoad(targetLoad, firstDraft) : createLoads());
   });
+  return { ...action, progress: action.isRunning ? progress : null };
 }

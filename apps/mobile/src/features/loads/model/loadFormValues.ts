@@ -1,6 +1,6 @@
 import {
-  EMPTY_ADDRESS,
   EMPTY_LOAD,
+  EMPTY_PARTY,
   hasChangedFields,
   LIMITS,
   type Load,
@@ -8,12 +8,9 @@ import {
   type LoadInput,
   loadInputSchema,
   mergeInvoiceKeys,
-  type Party,
   partyInputSchema,
 } from '@eixo/domain';
 import * as z from 'zod';
-
-const EMPTY_PARTY: Party = { name: '', taxId: '', stateRegistration: '', address: EMPTY_ADDRESS };
 
 export const loadFormSchema = loadInputSchema
   .extend({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Action, useAction, useFeedback } from '@/shared/feedback';
 import { useFormatter } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
-import { useWorkspace } from '@/shared/session';
+import { useRecord, useWorkspace } from '@/shared/session';
 
 import { saveLoadChanges } from '../api/saveLoadChanges';
 
@@ -19,6 +19,8 @@ export function useLoadActions(
   const { confirm, showMessage } = useFeedback();
   const loadId = load.id;
   const reference = formatReference('loads', load.number);
+  const document = useRecord('taxDocuments', load.taxDocument?.id ?? null).data;
+  const billsDocumentTotal = document?.status === 'authorized' && document.environment === 'production';
 
   const sendToCheck = useAction(async () => {
     await saveLoadChanges(workspace, { loadId, changes: {}, sendsToCheck: true });
@@ -29,10 +31,13 @@ export function useLoadActions(
     if (!charge?.amountCents) return showMessage(t('loads.billing.noChargeHint'));
     const isConfirmed = await confirm({
       title: t('loads.billing.confirmTitle', { reference }),
-      message: t('loads.billing.confirmMessage', {
-        amount: formatMoney(charge.amountCents),
-        customer: load.customerName,
-      }),
+      message: t(
+        billsDocumentTotal ? 'loads.billing.confirmDocumentMessage' : 'loads.billing.confirmMessage',
+        {
+          amount: formatMoney(charge.amountCents),
+          customer: load.customerName,
+        },
+      ),
       confirmLabel: t('loads.actions.bill'),
     });
     if (!isConfirmed) return;

@@ -65,15 +65,7 @@ export function LiveFreightTotal({ control }: LiveFreightProps): ReactNode {
   return (
     <Inline>
       <Text weight="semibold">{t('quotes.price.total')}</Text>
-      <Text
-        variant="display"
-        color="primary"
-        align="right"
-        aria-live="polite"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        fill
-      >
+      <Text variant="display" color="primary" align="right" aria-live="polite" fitsWidth fill>
         {input ? formatMoney(calculateFreight(input).totalCents) : '—'}
       </Text>
     </Inline>

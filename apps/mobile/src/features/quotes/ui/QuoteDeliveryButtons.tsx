@@ -18,12 +18,13 @@ export function QuoteDeliveryButtons({ quote, isOpen }: { quote: Quote; isOpen: 
   const company = useCompany();
   const locale = useLocale();
   const customer = useRecord('customers', quote.customerId).data;
+  const fiscalSettings = useRecord('fiscalSettings', company.id).data ?? null;
   const [isEmailing, setIsEmailing] = useState(false);
 
   const sharePdf = useAction(() =>
     documents.sharePdf(
       `${formatReference('quotes', quote.number)}.pdf`,
-      renderQuoteDocument(quote, company, locale).html,
+      renderQuoteDocument(quote, company, fiscalSettings, locale).html,
     ),
   );
 

@@ -6,9 +6,8 @@ import type { SharedFile } from '@/shared/services';
 import type { Workspace } from '@/shared/session';
 import { ZipArchive } from '@/shared/zip';
 
-import { fetchContent } from '../api/contents';
+import { fetchContents, MAX_CONTENTS_PER_REQUEST } from '../api/contents';
 
-const CONCURRENT_REQUEST_COUNT = 30;
 const FILE_TYPES = { transport: 'cte', manifest: 'mdfe' } as const;
 
 /** The name that accounting software expects, such as `<access key>-cte.xml`. */
@@ -16,12 +15,15 @@ export function getXmlFileName({ accessKey, kind }: TaxDocument): string {
   return `${accessKey}-${FILE_TYPES[kind]}.xml`;
 }
 
-function getArchivePath(document: TaxDocument): string {
-  const directory = FILE_TYPES[document.kind] + (document.status === 'cancelled' ? '-cancelados' : '');
-  return `${directory}/${getXmlFileName(document)}`;
+function getEventFileName({ accessKey, kind, status }: TaxDocument): string {
+  return `${accessKey}-${FILE_TYPES[kind]}-${status === 'cancelled' ? 'cancelamento' : 'encerramento'}.xml`;
 }
 
-/** A zip of the month's authorized XML. It compresses as the files arrive, so the screen stays responsive. */
+function getDirectoryName({ kind, status }: TaxDocument): string {
+  return FILE_TYPES[kind] + (status === 'cancelled' ? '-cancelados' : '');
+}
+
+/** A zip of the month's authorized documents and their events. It compresses as the files arrive, so the screen stays responsive. */
 export async function buildMonthArchive(
   workspace: Workspace,
   monthStart: CalendarDate,
@@ -32,13 +34,13 @@ export async function buildMonthArchive(
 
   const archive = new ZipArchive();
   let packedCount = 0;
-  for (const batch of splitIntoChunks(documents, CONCURRENT_REQUEST_COUNT)) {
-    await Promise.all(
-      batch.map(async (document) => {
-        const { xml } = await fetchContent(workspace, document);
-        archive.addText(getArchivePath(document), xml);
-      }),
-    );
+  for (const batch of splitIntoChunks(documents, MAX_CONTENTS_PER_REQUEST)) {
+    for (const { document, content } of await fetchContents(workspace, batch)) {
+      const directoryName = getDirectoryName(document);
+      archive.addText(`${directoryName}/${getXmlFileName(document)}`, content.xml);
+      if (content.eventXml)
+        archive.addText(`${directoryName}/${getEventFileName(document)}`, content.eventXml);
+    }
     packedCount += batch.length;
     reportProgress(packedCount);
   }

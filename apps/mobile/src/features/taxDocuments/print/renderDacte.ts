@@ -202,7 +202,7 @@ function renderReformTax(name: string, { rate, amount }: PrintedTax): Html {
   return renderField(`${name} (${formatXmlDecimal(rate, 4)}%)`, formatXmlDecimal(amount));
 }
 
-function renderTaxes({ icms, reformTaxes, documentTotal }: TransportPrintout): HtmlValue {
+function renderTaxes({ icms, reformTaxes, simplesTaxes, documentTotal }: TransportPrintout): HtmlValue {
   const situation = icms.isSimplesNacional
     ? 'Simples Nacional'
     : describeCode(ICMS_SITUATIONS, icms.situation);
@@ -221,6 +221,12 @@ function renderTaxes({ icms, reformTaxes, documentTotal }: TransportPrintout): H
         renderReformTax('IBS estadual', reformTaxes.stateIbs),
         renderReformTax('IBS municipal', reformTaxes.cityIbs),
         renderReformTax('CBS', reformTaxes.cbs),
+        renderField('Valor total do documento', formatXmlDecimal(documentTotal)),
+      ),
+    simplesTaxes &&
+      renderRow(
+        renderReformTax('IBS no Simples Nacional', simplesTaxes.ibs),
+        renderReformTax('CBS no Simples Nacional', simplesTaxes.cbs),
         renderField('Valor total do documento', formatXmlDecimal(documentTotal)),
       ),
   ];

@@ -34,7 +34,7 @@ export function DocumentTotalCard({ document }: { document: TaxDocument }): Reac
       <Text variant="caption" color="muted">
         {t('fiscal.detail.total')}
       </Text>
-      <Text variant="display" color={data ? 'text' : 'muted'} aria-busy={!data}>
+      <Text variant="display" color={data ? 'text' : 'muted'} aria-busy={!data} fitsWidth>
         {data ? formatMoney(data.totalCents) : '—'}
       </Text>
     </SummaryCard>

@@ -7,7 +7,7 @@ import { listTaxDocumentMonths } from '@/entities/taxDocument';
 import { ActionError, useInlineAction } from '@/shared/feedback';
 import { useFormatter } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
-import { useLocalQuery, useWorkspace } from '@/shared/session';
+import { useLocalQuery, useSyncStatus, useWorkspace } from '@/shared/session';
 import { Button, Column, Icon, Notice, QueryView, Row, Sheet, Text } from '@/shared/ui';
 
 import { buildMonthArchive } from '../model/monthArchive';
@@ -16,32 +16,44 @@ const MONTHS_PER_PAGE = 12;
 
 export function MonthArchiveSheet({ onDismiss }: { onDismiss(): void }): ReactNode {
   const { t } = useTranslation();
-  const [limit, setLimit] = useState(MONTHS_PER_PAGE);
-  const months = useLocalQuery(listTaxDocumentMonths, { limit });
-
+  const isHistoryComplete = useSyncStatus((status) => status.isHistoryComplete);
   return (
     <Sheet title={t('fiscal.archive.action')} onDismiss={onDismiss}>
       <Text variant="detail" color="muted">
         {t('fiscal.archive.hint')}
       </Text>
-      <QueryView query={months}>
-        {(items) => (
-          <Column gap="none">
-            {items.length === 0 && <Notice tone="neutral" message={t('fiscal.archive.empty')} />}
-            {items.map((month) => (
-              <MonthRow key={month.monthStart} {...month} />
-            ))}
-            {items.length === limit && (
-              <Button
-                label={t('fiscal.archive.earlierMonths')}
-                variant="secondary"
-                onPress={() => setLimit(limit + MONTHS_PER_PAGE)}
-              />
-            )}
-          </Column>
-        )}
-      </QueryView>
+      {isHistoryComplete ? (
+        <MonthList />
+      ) : (
+        <Notice tone="info" message={t('fiscal.errors.historyIncomplete')} />
+      )}
     </Sheet>
+  );
+}
+
+function MonthList(): ReactNode {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(MONTHS_PER_PAGE);
+  const months = useLocalQuery(listTaxDocumentMonths, { limit });
+
+  return (
+    <QueryView query={months}>
+      {(items) => (
+        <Column gap="none">
+          {items.length === 0 && <Notice tone="neutral" message={t('fiscal.archive.empty')} />}
+          {items.map((month) => (
+            <MonthRow key={month.monthStart} {...month} />
+          ))}
+          {items.length === limit && (
+            <Button
+              label={t('fiscal.archive.earlierMonths')}
+              variant="secondary"
+              onPress={() => setLimit(limit + MONTHS_PER_PAGE)}
+            />
+          )}
+        </Column>
+      )}
+    </QueryView>
   );
 }
 

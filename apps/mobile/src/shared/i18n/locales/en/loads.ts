@@ -47,6 +47,7 @@ export const loads = {
   },
   parties: {
     title: 'For tax documents',
+    manifestTitle: 'For the MDF-e',
     summary: 'Sender, recipient and NCM',
     hint: 'Importing the invoice XML fills these in.',
     sender: 'Sender',
@@ -119,6 +120,8 @@ export const loads = {
     noCharge: 'No charge yet',
     noChargeHint: 'Enter the freight charge to bill this load.',
     confirmTitle: 'Bill {{reference}} now?',
+    confirmDocumentMessage:
+      'This creates a receivable for the CT-e’s total from {{customer}}, due after their payment terms.',
     confirmMessage:
       'This creates a receivable of {{amount}} from {{customer}}, due after their payment terms.',
   },

@@ -48,6 +48,7 @@ export const loads: typeof english = {
   },
   parties: {
     title: 'Para documentos fiscais',
+    manifestTitle: 'Para o MDF-e',
     summary: 'Remetente, destinatário e NCM',
     hint: 'A importação do XML da nota preenche estes dados.',
     sender: 'Remetente',
@@ -120,6 +121,8 @@ export const loads: typeof english = {
     noCharge: 'Sem valor de frete',
     noChargeHint: 'Informe o valor do frete para faturar.',
     confirmTitle: 'Faturar {{reference}} agora?',
+    confirmDocumentMessage:
+      'Isso cria uma conta a receber de {{customer}} no valor total do CT-e, com vencimento no prazo do cliente.',
     confirmMessage:
       'Isso cria uma conta a receber de {{amount}} de {{customer}}, com vencimento no prazo do cliente.',
   },
