@@ -16,8 +16,9 @@ const TONE_ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
-/** A longer message needs the whole width, so its action goes below it. */
+/** A longer message needs the whole width, so its action goes below it unless the label is short. */
 const MAX_INLINE_MESSAGE_LENGTH = 70;
+const MAX_SHORT_LABEL_LENGTH = 6;
 
 interface NoticeProps {
   tone: Tone;
@@ -34,7 +35,8 @@ export function Notice({ tone, message, icon = TONE_ICONS[tone], action, isBanne
     ? { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm }
     : { padding: spacing.md, borderRadius: radii.control };
   const actionButton = action && <TextButton {...action} color={tone} />;
-  const isActionBelow = useHasLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isCrowded = useHasLargeText() || message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isActionBelow = isCrowded && Boolean(action && action.label.length > MAX_SHORT_LABEL_LENGTH);
   return (
     <Inline
       role={tone === 'danger' ? 'alert' : undefined}

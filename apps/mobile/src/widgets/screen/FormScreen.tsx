@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { ActionError, type InlineAction } from '@/shared/feedback';
 import { FieldOrder, type Form, isSaveNavigation, useDiscardConfirmation } from '@/shared/form';
@@ -27,11 +28,13 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...screen
 }: FormScreenProps<Values>): ReactNode {
+  const { t } = useTranslation();
   const isSubmitting = submits.some(({ action }) => action.isRunning);
   const [pressedIndex, setPressedIndex] = useState(submits.length - 1);
   const pressedSubmit = submits[pressedIndex];
   return (
     <Screen
+      offlineMessage={t('common.states.offlineForm')}
       {...screen}
       bottomBar={
         <>

@@ -46,6 +46,7 @@ export const common = {
   },
   states: {
     offline: 'Offline. Showing saved data.',
+    offlineForm: 'No connection. You can save once it is back.',
     syncFailed: 'Can’t reach the server. Showing saved data.',
     loadingHistory: 'Loading history · {{recordCount}} records',
     firstSyncTitle: 'Getting your company ready',

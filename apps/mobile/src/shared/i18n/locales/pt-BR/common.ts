@@ -48,6 +48,7 @@ export const common: typeof english = {
   },
   states: {
     offline: 'Sem conexão. Mostrando dados salvos.',
+    offlineForm: 'Sem conexão. Você salva quando ela voltar.',
     syncFailed: 'Sem acesso ao servidor. Mostrando dados salvos.',
     loadingHistory: 'Carregando histórico · {{recordCount}} registros',
     firstSyncTitle: 'Preparando sua empresa',
