@@ -87,7 +87,7 @@ function FiscalOverview({ settings }: { settings: FiscalSettingsFields }): React
             ? t('sefaz.overview.incompleteHeadline', { count: incompleteSections.size })
             : t(`sefaz.overview.${environment}Headline`)
         }
-        subtitle={`${settings.legalName || company.name} · ${formatTaxId(company.taxId)}`}
+        subtitle={`${settings.legalName || company.name}\n${formatTaxId(company.taxId)}`}
       />
       <Section title={t('sefaz.overview.company')}>
         <RowGroup>{(['certificate', 'registration', 'taxes', 'insurance'] as const).map(renderRow)}</RowGroup>

@@ -57,6 +57,9 @@ function SimplesFields({ control, taxRegime }: SettingsFieldsProps & { taxRegime
   const bindField = useFieldProps(control);
   return (
     <Section title={t('sefaz.taxes.simples')}>
+      <Text variant="detail" color="muted">
+        {t('sefaz.taxes.simplesHint')}
+      </Text>
       {taxRegime === 'simples' ? (
         <FieldRow>
           <NumberField {...bindField('simplesIbsPct')} unit="%" />
@@ -65,9 +68,6 @@ function SimplesFields({ control, taxRegime }: SettingsFieldsProps & { taxRegime
       ) : (
         <NumberField {...bindField('simplesIcmsPct')} unit="%" hint={t('sefaz.taxes.simplesIcmsHint')} />
       )}
-      <Text variant="detail" color="muted">
-        {t('sefaz.taxes.simplesHint')}
-      </Text>
     </Section>
   );
 }

@@ -90,7 +90,7 @@ function PartySummary({ role, party }: { role: InvoicePartyRole; party: Party })
       <Text variant="caption" color="muted" align={align}>
         {t(`invoices.roles.${role}`)}
       </Text>
-      <Text weight="semibold" align={align} numberOfLines={2}>
+      <Text weight="semibold" align={align}>
         {[party.address.cityName, party.address.state].filter(Boolean).join(', ') || t('invoices.notStated')}
       </Text>
       <Text variant="caption" color="muted" align={align} numberOfLines={2}>

@@ -48,7 +48,7 @@ export function formatXmlDecimal(text: string, maximumFractionDigits = 2, minimu
 }
 
 /** Keeps the issuer's wall-clock time, which is the one that the XML states. */
-export function formatXmlDateTime(text: string): string {
+function formatXmlDateTime(text: string): string {
   return text.replace(/^(\d{4})-(\d\d)-(\d\d)T(.{8}).*$/, '$3/$2/$1 $4');
 }
 
