@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 
 import type { DataServices } from '../services/services';
 import { CACHE_SCHEMA, type CachedCollection } from './cacheSchema';
+import { migrateTables } from './migrateTables';
 import { buildRecordStatements, getTombstoneId, type VersionedDocument } from './recordStatements';
 import { buildUpsertStatements, MAX_SQL_PARAMETER_COUNT, Sql, splitIntoChunks, sql } from './sql';
 import { SqlDatabase } from './SqlDatabase';
@@ -23,6 +24,7 @@ export class CacheDatabase {
   private readonly listeners = new Set<(collection: CachedCollection) => void>();
   private readonly runExclusively = pLimit(1);
   private isErased = false;
+  private migration: Promise<void> | null = null;
 
   /** Called when a statement fails because the file is damaged. The statement still rejects. */
   onCorruption = (): void => {};
@@ -37,7 +39,7 @@ export class CacheDatabase {
   }
 
   selectRows<Row>(query: Sql): Promise<Row[]> {
-    return this.detectCorruption(this.database.select<Row>(query.text, query.parameters));
+    return this.runStatement(() => this.database.select<Row>(query.text, query.parameters));
   }
 
   /** The only value of a one-row query such as `COUNT` or `SUM`; SQL `NULL` becomes 0. */
@@ -77,7 +79,7 @@ export class CacheDatabase {
         ...buildRecordStatements(collection, newerDocuments),
         ...buildUpsertStatements('sync_state', ['id', 'json'], stateRows),
       ];
-      if (statements.length > 0) await this.detectCorruption(this.database.execute(statements));
+      if (statements.length > 0) await this.runStatement(() => this.database.execute(statements));
       if (notify && newerDocuments.length > 0) this.notifyChange(collection);
     });
   }
@@ -99,16 +101,30 @@ export class CacheDatabase {
 
   /** Deletes all data, after the writes that are already queued. */
   reset(): Promise<void> {
-    return this.runExclusively(() => this.database.reset());
+    return this.runExclusively(async () => {
+      // A statement that starts during the reset waits for it, and for the new tables.
+      await this.migrateAfter(Promise.allSettled([this.migration]).then(() => this.database.reset()));
+    });
   }
 
-  private async detectCorruption<Result>(statement: Promise<Result>): Promise<Result> {
+  private async runStatement<Result>(statement: () => Promise<Result>): Promise<Result> {
     try {
-      return await statement;
+      await (this.migration ?? this.migrateAfter(Promise.resolve()));
+      return await statement();
     } catch (error) {
       if (CORRUPTION_PATTERN.test(String(error))) this.onCorruption();
       throw error;
     }
+  }
+
+  /** After a failure, the next statement migrates again. */
+  private migrateAfter(preparation: Promise<void>): Promise<void> {
+    const migration = preparation.then(() => migrateTables(this.database));
+    this.migration = migration;
+    migration.catch(() => {
+      if (this.migration === migration) this.migration = null;
+    });
+    return migration;
   }
 
   private async filterNewerDocuments<C extends CachedCollection>(

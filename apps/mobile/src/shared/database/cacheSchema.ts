@@ -1,5 +1,5 @@
 import type { RecordOf } from '@eixo/domain';
-import { appSchema, type TableSchema, tableSchema } from '@nozbe/watermelondb';
+import { appSchema, tableSchema } from '@nozbe/watermelondb';
 
 import type { TableDefinition } from './tableDefinition';
 import * as conferences from './tables/conferences';
@@ -10,9 +10,6 @@ import * as loads from './tables/loads';
 import * as sales from './tables/sales';
 import * as team from './tables/team';
 import * as trips from './tables/trips';
-
-/** Increase it with every released change to a table: WatermelonDB then erases the cache and sync refills it. */
-const CACHE_SCHEMA_VERSION = 2;
 
 const definitions = {
   ...team,
@@ -40,30 +37,37 @@ export function listRecordColumns(collection: CachedCollection): string[] {
   return ['updated_at', ...Object.keys(TABLES[collection].columns ?? {}), 'search_text', 'json'];
 }
 
-function buildTableSchema(name: string, columns: string[], indexes: string[] = []): TableSchema {
-  const indexStatements = indexes.map(
-    (index, position) => `create index ${name}_${position} on ${name} (${index});`,
-  );
-  return tableSchema({
-    name,
-    // WatermelonDB's SQLite columns have no type, and only its models use these declared ones.
-    columns: columns.map((column) => ({ name: column, type: column.endsWith('_at') ? 'number' : 'string' })),
-    // The `_status` index serves WatermelonDB's own sync protocol, which is not used.
-    unsafeSql: (tableSql) => `${tableSql}drop index ${name}__status;${indexStatements.join('')}`,
-  });
+function buildCreateStatements(table: string, columns: string[], indexes: string[] = []): string[] {
+  return [
+    `CREATE TABLE ${table} (${columns.join(', ')})`,
+    ...indexes.map((index, position) => `CREATE INDEX ${table}_${position} ON ${table} (${index})`),
+  ];
 }
 
+/** The statements that replace the collection's table and child table with empty ones. */
+export function buildTableStatements(collection: CachedCollection): string[] {
+  const { indexes, childTable } = TABLES[collection];
+  const statements = [
+    `DROP TABLE IF EXISTS ${collection}`,
+    ...buildCreateStatements(collection, ['id PRIMARY KEY', ...listRecordColumns(collection)], indexes),
+  ];
+  if (!childTable) return statements;
+  return [
+    ...statements,
+    `DROP TABLE IF EXISTS ${childTable.name}`,
+    ...buildCreateStatements(
+      childTable.name,
+      ['parent_id', ...childTable.columns],
+      ['parent_id', ...childTable.indexes],
+    ),
+  ];
+}
+
+/** The tables that never change. WatermelonDB would erase the file on another `version`; `migrateTables` keeps it. */
 export const CACHE_SCHEMA = appSchema({
-  version: CACHE_SCHEMA_VERSION,
+  version: 1,
   tables: [
-    buildTableSchema('sync_state', ['json']),
-    buildTableSchema('tombstones', []),
-    ...CACHED_COLLECTIONS.flatMap((collection) => {
-      const { indexes, childTable } = TABLES[collection];
-      const table = buildTableSchema(collection, listRecordColumns(collection), indexes);
-      if (!childTable) return [table];
-      const childColumns = ['parent_id', ...childTable.columns];
-      return [table, buildTableSchema(childTable.name, childColumns, ['parent_id', ...childTable.indexes])];
-    }),
+    tableSchema({ name: 'sync_state', columns: [{ name: 'json', type: 'string' }] }),
+    tableSchema({ name: 'tombstones', columns: [] }),
   ],
 });

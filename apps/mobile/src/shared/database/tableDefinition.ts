@@ -5,6 +5,8 @@ import type { SqlValue } from './SqlDatabase';
  * those in `columns`, `search_text`, and `json`, which holds the record.
  */
 export interface TableDefinition<StoredRecord> {
+  /** Increase it when a released column, search term or child row is calculated differently. */
+  revision?: number;
   /** The values that queries filter, sort or sum on. */
   columns?: Record<string, (record: StoredRecord) => SqlValue>;
   /** One comma-separated column list per index. */

@@ -14,7 +14,7 @@ import { readSnapshot } from '../firebase';
 import type { PageReader } from './PageReader';
 
 /** `updatedAt` is a request time, so a write can commit after one with a later timestamp. */
-export const CURSOR_OVERLAP_MS = 60_000;
+const CURSOR_OVERLAP_MS = 60_000;
 
 /** How many documents the next start may read again before a restart is worth its cost. */
 const MAX_REREAD_COUNT = 2;
