@@ -1,13 +1,13 @@
 import { radii, type Tone } from '@eixo/design-tokens';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 
 import { usePalette } from '../theme';
+import * as iconSet from './iconSet';
 import { type ColorName, useColor } from './Text';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'] | 'truck' | 'truck-outline';
+export type IconName = keyof typeof iconSet;
 
 /** Decorative: the control or text beside it carries the meaning. */
 export function Icon({
@@ -19,11 +19,17 @@ export function Icon({
   size?: number;
   color?: ColorName;
 }): ReactNode {
-  const props = { size, color: useColor(color), 'aria-hidden': true };
-  return name === 'truck' || name === 'truck-outline' ? (
-    <MaterialCommunityIcons name={name} {...props} />
-  ) : (
-    <Ionicons name={name} {...props} />
+  const { width, height, body } = iconSet[name];
+  return (
+    <SvgXml
+      xml={`<svg viewBox="0 0 ${width} ${height}">${body}</svg>`}
+      width={size}
+      height={size}
+      color={useColor(color)}
+      style={{ flexShrink: 0 }}
+      pointerEvents="none"
+      aria-hidden
+    />
   );
 }
 
