@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { User } from '@eixo/domain';
 
+import { deleteOrphanPhotos } from '../../apps/functions/src/conferences';
+import { createDevDependencies } from '../../dev/functions/src/createDevDependencies';
 import { TEST_JPEG_BASE64 } from '../fakes/device/fakeCapture';
 import { callFunctionAs } from '../support/callFunctionAs';
 import { TestCompany } from '../support/testCompany';
@@ -16,14 +18,19 @@ async function createDock() {
     checker,
     load,
     photoPaths: [`photos/${photoId}`],
-    upload: (caller: User, changes = {}) =>
-      callFunctionAs(caller, 'uploadPhoto', {
-        id: photoId,
-        parentCollection: 'conferences',
-        parentId: conferenceId,
-        jpegBase64: TEST_JPEG_BASE64,
-        ...changes,
-      }),
+    upload: (caller: User, changes = {}, dependencies = {}) =>
+      callFunctionAs(
+        caller,
+        'uploadPhoto',
+        {
+          id: photoId,
+          parentCollection: 'conferences',
+          parentId: conferenceId,
+          jpegBase64: TEST_JPEG_BASE64,
+          ...changes,
+        },
+        dependencies,
+      ),
     submit: (caller: User, changes = {}) =>
       callFunctionAs(caller, 'submitConference', {
         id: conferenceId,
@@ -123,5 +130,43 @@ describe('uploadPhoto', () => {
     const { checker, upload, submit } = await createDock();
     await submit(checker);
     await expect(upload(checker)).rejects.toMatchObject({ code: 'common.conflict' });
+  });
+});
+
+describe('deleteOrphanPhotos', () => {
+  // The function covers every company, so these photos are dated apart from those of other tests.
+  const AT_UPLOAD = { clock: { now: () => new Date('2020-01-01T12:00:00Z') } };
+
+  function runSchedule(scheduleTime: string) {
+    const clock = { now: () => new Date(scheduleTime) };
+    return deleteOrphanPhotos({ ...createDevDependencies(), clock }).run({ scheduleTime });
+  }
+
+  test.each([
+    ['2020-01-08T12:00:00Z', 1],
+    ['2020-01-08T12:00:01Z', 0],
+  ])('at %s leaves %i photos of a check that was never sent', async (scheduleTime, expectedCount) => {
+    const { company, checker, upload } = await createDock();
+    await upload(checker, {}, AT_UPLOAD);
+    await runSchedule(scheduleTime);
+    expect(await company.list('photos')).toHaveLength(expectedCount);
+  });
+
+  test('keeps only the photos that a stored check lists', async () => {
+    const { company, checker, photoPaths, upload, submit } = await createDock();
+    await upload(checker, {}, AT_UPLOAD);
+    await upload(checker, { id: randomUUID() }, AT_UPLOAD);
+    await submit(checker, { photoPaths });
+    await runSchedule('2020-01-09T12:00:00Z');
+    expect((await company.list('photos')).map(({ id }) => `photos/${id}`)).toEqual(photoPaths);
+  });
+
+  test('lets a phone that returns later send the photo again', async () => {
+    const { company, checker, photoPaths, upload, submit } = await createDock();
+    await upload(checker, {}, AT_UPLOAD);
+    await runSchedule('2020-01-09T12:00:00Z');
+    await upload(checker);
+    await submit(checker, { photoPaths });
+    expect(await company.list('conferences')).toMatchObject([{ photoPaths }]);
   });
 });

@@ -1,2 +1,3 @@
+export { deleteOrphanPhotos } from './deleteOrphanPhotos';
 export { uploadPhoto } from './photos';
 export { submitConference } from './submitConference';
