@@ -40,7 +40,25 @@ test('a check with a photo survives a restart, is saved offline and syncs', asyn
   expect(await company.list('photos')).toHaveLength(1);
 });
 
-test('a keyboard-style scanner sends several barcodes without a tap', async ({ app, page }) => {
+test('a barcode reader needs no tap, also after the volumes were typed', async ({ app, page }) => {
+  const { load, checker } = await createDock();
+  await app.signIn(checker);
+  await app.open(`/conference/${load.id}`);
+  await expect(page.getByTestId('barcode-reader')).toBeFocused();
+  await page.keyboard.type(`7891234567895\n${INVOICE_KEYS[0]}\n`);
+  await app.expectText('Invoices · 1 of 2');
+
+  await page.getByLabel('Volumes counted').click();
+  await page.keyboard.type('9\n', { delay: 400 });
+  await app.press('One more volume');
+  await expect(page.getByTestId('barcode-reader')).toBeFocused();
+  await page.keyboard.type(`${INVOICE_KEYS[1]}\n`);
+
+  await app.expectText('Invoices · 2 of 2');
+  await app.expectText('All 10 counted');
+});
+
+test('the key field takes several barcodes from a reader in a row', async ({ app, page }) => {
   const { load, checker } = await createDock();
   await app.signIn(checker);
   await app.open(`/conference/${load.id}`);

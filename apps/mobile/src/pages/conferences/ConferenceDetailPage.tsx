@@ -91,7 +91,7 @@ function ConferenceDetail({ conference }: { conference: LocalConference }): Reac
         <Text variant="caption" color="muted">
           {t('conferences.volumes.counted')}
         </Text>
-        <Text variant="display">
+        <Text variant="display" fitsWidth>
           {t('conferences.detail.volumeRatio', { counted: volumesCounted, expected: volumesExpected })}
         </Text>
         {volumesCounted !== volumesExpected && (

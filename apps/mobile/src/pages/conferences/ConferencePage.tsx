@@ -9,6 +9,7 @@ import {
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import {
   ConferenceAttachments,
@@ -66,6 +67,8 @@ function ConferenceForm({ load, stage }: { load: Load; stage: ConferenceStage })
   const editor = useConferenceDraft(load, stage);
   const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
+  const focusHandlers = { onFocus: () => setIsFieldFocused(true), onBlur: () => setIsFieldFocused(false) };
   const isDraftStored = useOutboxState(({ drafts }) => getDraftKey(editor.draft) in drafts);
   const discard = useDiscardDraft(editor.draft, goBack);
 
@@ -85,9 +88,13 @@ function ConferenceForm({ load, stage }: { load: Load; stage: ConferenceStage })
       }
       bottomBar={<ConferenceSaveBar editor={editor} onSheetToggle={setIsSheetOpen} />}
     >
-      <ScannerCard isPaused={!isFocused || isSheetOpen || discard.isRunning} onScan={editor.recordScan} />
+      <ScannerCard
+        isPaused={!isFocused || isSheetOpen || discard.isRunning}
+        isFieldFocused={isFieldFocused}
+        onScan={editor.recordScan}
+      />
       <ConferenceInvoices load={load} editor={editor} />
-      <VolumeCounter editor={editor} />
+      <VolumeCounter editor={editor} {...focusHandlers} />
       {stage === 'delivery' && (
         <Input
           label={t('conferences.check.receiverName')}
@@ -95,6 +102,8 @@ function ConferenceForm({ load, stage }: { load: Load; stage: ConferenceStage })
           onChangeText={(receiverName) => editor.updateDraft(() => ({ receiverName }))}
           autoCapitalize="words"
           enterKeyHint="done"
+          onSubmitEditing={Keyboard.dismiss}
+          {...focusHandlers}
           maxLength={LIMITS.nameLength}
         />
       )}

@@ -25,7 +25,8 @@ export interface ConferenceDraft extends OutboxDraft {
   receiverName: string;
 }
 
-export type ScanSource = 'camera' | 'keyboard';
+/** `reader` is a keyboard-style barcode reader; `keyboard` is the field in which a person can type. */
+export type ScanSource = 'camera' | 'reader' | 'keyboard';
 
 export function getDraftKey({ loadId, stage }: Pick<ConferenceDraft, 'loadId' | 'stage'>): string {
   return `${DRAFT_KEY_PREFIX}${loadId}/${stage}`;

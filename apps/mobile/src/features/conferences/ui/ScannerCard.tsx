@@ -12,18 +12,25 @@ import { Inline, Notice, SummaryCard, SummaryContext, Text } from '@/shared/ui';
 
 import type { ScanSource } from '../model/draft';
 import { SCAN_TONES, type ScanFeedback } from '../model/useConferenceDraft';
+import { BarcodeReaderInput } from './BarcodeReaderInput';
 import { KeyEntrySheet } from './KeyEntrySheet';
 
 const FEEDBACK_DURATION_MS = 3_000;
 
 interface ScannerCardProps {
-  /** Releases the camera, which only one view can hold. */
+  /** Releases the camera and the keyboard focus, each of which only one view can hold. */
   isPaused?: boolean;
+  /** Releases only the keyboard focus. */
+  isFieldFocused?: boolean;
   onScan(text: string, source: ScanSource): ScanFeedback | Promise<ScanFeedback>;
 }
 
-/** Continuous scanning with a haptic and a message per barcode, and typing as the alternative. */
-export function ScannerCard({ isPaused = false, onScan }: ScannerCardProps): ReactNode {
+/** Continuous scanning by camera or barcode reader, with a haptic and a message per barcode, or typing. */
+export function ScannerCard({
+  isPaused = false,
+  isFieldFocused = false,
+  onScan,
+}: ScannerCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
@@ -105,6 +112,9 @@ export function ScannerCard({ isPaused = false, onScan }: ScannerCardProps): Rea
           onBarcode={(text) => void (isNewScan(text, performance.now()) && handleScan(text, 'camera'))}
           onError={() => setHasCameraFailed(true)}
         />
+      )}
+      {!isPaused && !isTyping && !isFieldFocused && (
+        <BarcodeReaderInput onBarcode={(text) => void handleScan(text, 'reader')} />
       )}
       <View style={styles.viewfinder}>
         {isRefused || hasCameraFailed ? (

@@ -1,7 +1,7 @@
 import { radii, spacing, touchTargets, typeScale } from '@eixo/design-tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 
 import { describeVolumeCount } from '@/entities/conference';
 import { defineStyles, usePalette } from '@/shared/theme';
@@ -16,12 +16,17 @@ const DIGIT_WIDTH = 20;
 
 export function VolumeCounter({
   editor: { draft, comparison, updateDraft },
+  onFocus,
+  onBlur,
 }: {
   editor: ConferenceEditor;
+  onFocus(): void;
+  onBlur(): void;
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const digitWidth = DIGIT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const text = String(draft.volumesCounted ?? '');
   const isMatching = comparison.volumesCounted === comparison.volumesExpected;
 
@@ -63,6 +68,8 @@ export function VolumeCounter({
           aria-label={t('conferences.volumes.counted')}
           value={text}
           onChangeText={typeCount}
+          onFocus={onFocus}
+          onBlur={onBlur}
           placeholder="0"
           placeholderTextColor={palette.mutedText}
           inputMode="numeric"
@@ -72,7 +79,7 @@ export function VolumeCounter({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
-            { width: Math.max(touchTargets.gloved, text.length * DIGIT_WIDTH + spacing.md) },
+            { width: Math.max(touchTargets.gloved, text.length * digitWidth + spacing.md) },
           ]}
         />
         {buildStepButton(1)}
