@@ -1,9 +1,11 @@
 import { formatAccessKey } from '@eixo/domain';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { buildStop } from '../../dev/seed/recordBuilders';
 import { addAggregateTrip, addCheckedLoad, addRoutedTrip, OK_CHECK } from '../functions/tripFixtures';
+import { callFunctionAs } from '../support/callFunctionAs';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
-import { buildInvoiceKey, TestCompany } from '../support/testCompany';
+import { buildInvoiceKey, getRelativeDate, TestCompany } from '../support/testCompany';
 import { waitUntil } from '../support/waitUntil';
 
 test('acceptance 5: a trip with an aggregate starts only after Request CIOT returns a code', async () => {
@@ -40,6 +42,51 @@ test('a refusal by the server is shown with its reason, and the sheet stays open
 
   await screen.findByText('The final odometer cannot be below the vehicle’s current reading.');
   expect(screen.getByDisplayValue('49,000')).toBeOnTheScreen();
+});
+
+test('a final odometer with an extra digit asks first', async () => {
+  const company = await TestCompany.create();
+  const trip = await addRoutedTrip(company, { status: 'delivered', startOdometerKm: 50_000 });
+  await renderApp(company.manager, `/trips/${trip.id}`);
+  await pressButton('Close trip');
+
+  await fillField('Final odometer', '505000');
+  await pressButton('Close trip');
+
+  await screen.findByText(/455,000\skm/);
+  expect((await company.read('trips', trip.id)).status).toBe('delivered');
+});
+
+test('the 100th stop is saved, and Add stop then states the limit', async () => {
+  const company = await TestCompany.create();
+  const stops = Array.from({ length: 99 }, (_, index) => buildStop(`Stop ${index + 1}`, index && 10));
+  const trip = await addRoutedTrip(company, { stops });
+  await renderApp(company.manager, `/trips/${trip.id}`);
+  await pressButton('Add stop');
+  await fillField('Place', 'Santos, SP');
+  await fillField('Distance', '10');
+  await pressButton('Save stop');
+  await screen.findByText('See all 100 stops');
+
+  await pressButton('Add stop');
+
+  expect(await screen.findByText('A trip takes at most 100 stops.')).toBeOnTheScreen();
+});
+
+test('Add loads refuses the 201st load without a connection', async () => {
+  const company = await TestCompany.create();
+  const trip = await addRoutedTrip(company, {
+    loadIds: Array.from({ length: 200 }, (_, index) => `load-${index}`),
+  });
+  await company.add('loads');
+  const { connectivity } = await renderApp(company.manager, `/trips/${trip.id}`);
+  await pressButton('Add load');
+  await pressButton(/L-0900/);
+  act(() => connectivity.setOnline(false));
+
+  await pressButton('Add 1 load');
+
+  expect(await screen.findByText('A trip takes at most 200 loads.')).toBeOnTheScreen();
 });
 
 test('a manager accepts a discrepancy from the checklist', async () => {
@@ -114,4 +161,48 @@ test('the trip sheet states the route, keys and CIOT, with names escaped and no 
   ])
     expect(content).toContain(text);
   expect(content).not.toContain('R$');
+});
+
+test("near the INSS ceiling, a settlement needs the year's figure and withholds only the remainder", async () => {
+  const company = await TestCompany.create();
+  const trip = await addAggregateTrip(company, { status: 'closed' });
+  const earlierTrip = await addAggregateTrip(company, {
+    number: 1,
+    status: 'closed',
+    aggregateId: trip.aggregateId,
+  });
+  // 880.00 of INSS on 40,000.00.
+  await callFunctionAs(company.manager, 'payAggregate', {
+    tripId: earlierTrip.id,
+    settlementId: earlierTrip.id,
+    agreedFreightCents: 4_000_000,
+    advanceCents: 0,
+    deductions: [],
+    withholdingCents: 108_000,
+    dueDate: getRelativeDate(),
+  });
+  await renderApp(company.manager, `/finance/settlement/${trip.id}`);
+  await pressButton('Withhold INSS, SEST and SENAT', 'switch');
+  await screen.findByText(/Already withheld in the month: R\$\s880\.00/);
+  await pressButton('Pay aggregate');
+  await screen.findByText('Fill this in.');
+
+  await fillField(`INSS ceiling for ${getRelativeDate().slice(0, 4)}`, '8,500');
+  await screen.findByText(/^INSS 55\.00, SEST 15\.00 and SENAT 10\.00/);
+  await pressButton('Pay aggregate');
+
+  await screen.findByText('Payable of R$ 2,920.00 created');
+});
+
+test('switching the withholding off drops the empty INSS ceiling', async () => {
+  const company = await TestCompany.create();
+  const trip = await addAggregateTrip(company, { status: 'closed', agreedFreightCents: 5_000_000 });
+  await renderApp(company.manager, `/finance/settlement/${trip.id}`);
+  await pressButton('Withhold INSS, SEST and SENAT', 'switch');
+  await screen.findByText(/may reach the INSS ceiling/);
+
+  await pressButton('Withhold INSS, SEST and SENAT', 'switch');
+  await pressButton('Pay aggregate');
+
+  await screen.findByText('Payable of R$ 48,000.00 created');
 });

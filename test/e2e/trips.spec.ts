@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { adminFirestore } from '../../dev/admin';
+import { buildStop } from '../../dev/seed/recordBuilders';
 import { setGatewayReply } from '../fakes/gatewayReplies';
 import { TestCompany } from '../support/testCompany';
 import { expect, test } from './support/AppDriver';
@@ -90,4 +91,32 @@ test('a dispatcher builds a three-stop, two-load trip with an aggregate, drags a
   ]);
   expect(await company.list('loads')).toMatchObject([{ status: 'delivered' }, { status: 'delivered' }]);
   expect(await company.list('financeEntries')).toMatchObject([{ source: 'advance', paidCents: 200_000 }]);
+});
+
+test('a stop held at the bottom of a long route scrolls it, and is dropped last', async ({ app, page }) => {
+  const company = await TestCompany.create();
+  const stops = Array.from({ length: 24 }, (_, index) => buildStop(`Stop ${index + 1}`, index && 10));
+  const trip = await company.add('trips', { stops });
+  await app.signIn(company.manager);
+  await app.open(`/trips/${trip.id}`);
+  await app.press('See all 24 stops');
+  const getHandle = (place: string) => page.getByLabel(`Reorder ${place}`, { exact: true });
+  // The list cannot drag a row until it has measured it.
+  await page.waitForTimeout(1_000);
+
+  await getHandle('Stop 2').hover();
+  const { x, y, width, height } = await getHandle('Stop 2').boundingBox();
+  await page.mouse.down();
+  // A first movement above the touch slop would scroll instead.
+  await page.mouse.move(x + width / 2, y + height, { steps: 10 });
+  await page.mouse.move(x + width / 2, page.viewportSize().height - 30, { steps: 30 });
+  await expect(getHandle('Stop 24')).toBeInViewport({ ratio: 1 });
+  await expect
+    .poll(
+      async () => (await getHandle('Stop 2').boundingBox()).y - (await getHandle('Stop 24').boundingBox()).y,
+    )
+    .toBeGreaterThan(40);
+  await page.mouse.up();
+
+  await expect.poll(async () => (await company.read('trips', trip.id)).stops.at(-1).place).toBe('Stop 2');
 });

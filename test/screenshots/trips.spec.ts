@@ -1,3 +1,5 @@
+import { buildStop, getRelativeDate } from '../../dev/seed/recordBuilders';
+import { TestCompany } from '../support/testCompany';
 import { captureScreens } from './captureScreens';
 
 captureScreens('trips', 'manager', async ({ app, demo, texts: { common, trips }, capture }) => {
@@ -66,4 +68,48 @@ captureScreens('trips empty', 'emptyCompany', async ({ app, texts: { trips }, ca
   await capture('trip-empty');
   await app.press(trips.route.addStop);
   await capture('trip-first-stop');
+});
+
+captureScreens('trips with long names and large amounts', 'signedOut', async ({ app, texts, capture }) => {
+  const { common, finance, trips } = texts;
+  const name = 'Maria Aparecida Gonçalves de Albuquerque Nascimento Transportes';
+  const place = 'Vila Bela da Santíssima Trindade, MT';
+  const company = await TestCompany.create();
+  const vehicle = await company.add('vehicles');
+  const aggregate = await company.add('aggregates', { name });
+  const fields = {
+    vehicleId: vehicle.id,
+    vehiclePlate: vehicle.plate,
+    aggregateId: aggregate.id,
+    aggregateName: name,
+    agreedFreightCents: 98_765_432_100,
+    advanceCents: 12_345_678_900,
+    stops: Array.from({ length: 24 }, (_, index) =>
+      buildStop(index % 3 === 2 ? place : 'Cáceres, MT', index && 1_234.5),
+    ),
+  };
+  const plannedTrip = await company.add('trips', { ...fields, number: 1 });
+  const closedTrip = await company.add('trips', { ...fields, number: 2, status: 'closed' });
+  await app.signIn(company.manager);
+
+  await capture('large-trip-list', '/trips');
+  await capture('large-trip', `/trips/${plannedTrip.id}`);
+  await app.findText(trips.route.start).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('trip-long-route');
+  await app.press(trips.route.showAll.replace('{{total}}', '24'));
+  await capture('trip-all-stops');
+  await app.press(common.actions.close);
+  await app.press(trips.loads.add);
+  await capture('trip-add-loads-empty');
+  await app.press(common.actions.close);
+  await capture('large-aggregate', `/aggregates/${aggregate.id}`);
+
+  await capture('large-settlement-form', `/finance/settlement/${closedTrip.id}`);
+  await app.press(finance.settlement.withhold, 'switch');
+  await app.fill(trips.withholding.ceiling.replace('{{year}}', getRelativeDate().slice(0, 4)), '9000');
+  await app.findText(finance.settlement.withheld).evaluate((element) => element.scrollIntoView());
+  await capture('settlement-inss-ceiling');
+  await app.press(finance.settlement.confirm);
+  await app.expectText(finance.settlement.openHeadline);
+  await capture('large-settlement-receipt');
 });

@@ -3,7 +3,7 @@ import { cancelEntry, cancelTripSettlement } from './cancellation';
 import { applyPayment } from './entries';
 import { reversePayment } from './payments';
 import {
-  calculateWithholdings,
+  payAggregateRequestSchema,
   createPaidAdvance,
   type PayAggregateRequest,
   settleAggregateTrip,
@@ -40,6 +40,7 @@ async function setUpTrip(overrides = {}) {
   };
   return {
     store,
+    request,
     readTrip: () => store.read('trips', trip.id),
     settle: (changes: Partial<PayAggregateRequest> = {}) =>
       store.runTransaction((transaction) =>
@@ -58,15 +59,6 @@ async function setUpTrip(overrides = {}) {
   };
 }
 
-test('withholdings on 5,000.00 are 110.00, 15.00 and 10.00', () => {
-  expect(calculateWithholdings(500_000)).toEqual({
-    inssCents: 11_000,
-    sestCents: 1_500,
-    senatCents: 1_000,
-    totalCents: 13_500,
-  });
-});
-
 test('withheld tax leaves the balance and is due on the 20th of the next month', async () => {
   const { store, settle } = await setUpTrip();
   await settle({ withholdingCents: 13_500 });
@@ -74,6 +66,23 @@ test('withheld tax leaves the balance and is due on the 20th of the next month',
     { source: 'settlement', amountCents: 286_500, partyName: 'Paulo Teixeira' },
     { source: 'withholding', amountCents: 13_500, category: 'taxes', dueDate: '2027-02-20' },
   ]);
+});
+
+test('a settlement keeps its due date and INSS ceiling', async () => {
+  const { settle, readTrip } = await setUpTrip();
+  await settle({ withholdingCents: 6_500, inssCeilingCents: 900_000 });
+  expect(readTrip().settlement).toMatchObject({ dueDate: '2027-01-11', inssCeilingCents: 900_000 });
+});
+
+test.each([
+  [30, undefined],
+  [31, 'finance.tooManyDeductions'],
+])('a request with %i deductions has the error %s', async (length, expectedCode) => {
+  const { request } = await setUpTrip();
+  const deductions = Array.from({ length }, () => ({ description: 'Diesel', amountCents: 1 }));
+  expect(payAggregateRequestSchema.safeParse({ ...request, deductions }).error?.issues[0].message).toBe(
+    expectedCode,
+  );
 });
 
 test('a zero balance settles the trip without a payable', async () => {
@@ -106,11 +115,14 @@ test('a retry creates no second payable', async () => {
   expect(listLiveAmounts()).toEqual(['advance 200000', 'settlement 300000']);
 });
 
-test('a retry with other amounts is a conflict', async () => {
-  const { settle } = await setUpTrip();
-  await settle();
-  await expect(settle({ withholdingCents: 1 })).rejects.toMatchObject({ code: 'common.conflict' });
-});
+test.each([{ withholdingCents: 1 }, { dueDate: '2027-02-01' }])(
+  'a retry with %j is a conflict',
+  async (changes) => {
+    const { settle } = await setUpTrip();
+    await settle();
+    await expect(settle(changes)).rejects.toMatchObject({ code: 'common.conflict' });
+  },
+);
 
 test('a corrected advance of zero leaves only the balance', async () => {
   const { settle, listLiveAmounts } = await setUpTrip();

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import * as z from 'zod';
 
 import {
@@ -11,10 +10,10 @@ import {
   idSchema,
   nameSchema,
   positiveCentsSchema,
-  roundCents,
 } from '../core';
 import { hasChangedFields, type RecordTransaction } from '../records';
 import type { Deduction, Trip } from '../trips/schemas';
+import { inssCeilingSchema } from '../trips/withholding';
 import { applyPayment, buildEntryFields, type NewEntry, sumAmountCents } from './entries';
 import { listEffectivePayments, reversePayment } from './payments';
 import type { Payment } from './schemas';
@@ -23,7 +22,6 @@ export const MAX_DEDUCTION_COUNT = 30;
 
 const WITHHOLDING_DESCRIPTION = 'INSS, SEST, SENAT';
 const WITHHOLDING_PARTY_NAME = 'Receita Federal';
-const WITHHOLDING_BASE_RATE = 0.2;
 const WITHHOLDING_DUE_DAY = 20;
 
 export const settlementInputSchema = z.object({
@@ -34,6 +32,8 @@ export const settlementInputSchema = z.object({
     .max(MAX_DEDUCTION_COUNT, 'finance.tooManyDeductions'),
   /** Tax that the company keeps from the balance and owes to the tax authority. */
   withholdingCents: centsSchema,
+  /** Absent while the month's INSS cannot reach the ceiling. It is stored for the year's later settlements. */
+  inssCeilingCents: inssCeilingSchema.optional(),
   dueDate: calendarDateSchema,
 });
 export type SettlementInput = z.infer<typeof settlementInputSchema>;
@@ -41,20 +41,10 @@ export type SettlementInput = z.infer<typeof settlementInputSchema>;
 export const payAggregateRequestSchema = settlementInputSchema.extend({
   tripId: idSchema,
   settlementId: idSchema,
+  // A callable receives `undefined` as `null`.
+  inssCeilingCents: inssCeilingSchema.nullish(),
 });
 export type PayAggregateRequest = z.infer<typeof payAggregateRequestSchema>;
-
-/** What an individual aggregate has withheld, before the monthly INSS ceiling. */
-export function calculateWithholdings(
-  freightCents: number,
-): Record<'inssCents' | 'sestCents' | 'senatCents' | 'totalCents', number> {
-  const applyRate = (rate: number): number =>
-    roundCents(new Big(freightCents).times(WITHHOLDING_BASE_RATE).times(rate));
-  const inssCents = applyRate(0.11);
-  const sestCents = applyRate(0.015);
-  const senatCents = applyRate(0.01);
-  return { inssCents, sestCents, senatCents, totalCents: inssCents + sestCents + senatCents };
-}
 
 function listSettlementDeductions({
   deductions,
@@ -72,7 +62,9 @@ function listSettlementDeductions({
 }
 
 /** Negative when the advance and the deductions exceed the freight. */
-export function calculateSettlementBalance(input: Omit<SettlementInput, 'dueDate'>): number {
+export function calculateSettlementBalance(
+  input: Omit<SettlementInput, 'dueDate' | 'inssCeilingCents'>,
+): number {
   return input.agreedFreightCents - input.advanceCents - sumAmountCents(listSettlementDeductions(input));
 }
 
@@ -156,14 +148,22 @@ export async function settleAggregateTrip(
   request: PayAggregateRequest,
   advancePayments: readonly Payment[],
 ): Promise<void> {
-  const { tripId, settlementId, agreedFreightCents, advanceCents, withholdingCents, dueDate } = request;
+  const {
+    tripId,
+    settlementId,
+    agreedFreightCents,
+    advanceCents,
+    withholdingCents,
+    inssCeilingCents,
+    dueDate,
+  } = request;
   const trip = await transaction.get('trips', tripId);
   const deductions = listSettlementDeductions(request);
   if (trip.settlement) {
     if (trip.settlement.id !== settlementId) throw new DomainError('finance.alreadySettled');
     const isSameRequest =
       !hasChangedFields(trip, { agreedFreightCents, advanceCents }) &&
-      !hasChangedFields(trip.settlement, { deductions });
+      !hasChangedFields({ dueDate, ...trip.settlement }, { deductions, dueDate });
     if (!isSameRequest) throw new DomainError('common.conflict', { collection: 'trips', id: tripId });
     return;
   }
@@ -195,6 +195,14 @@ export async function settleAggregateTrip(
     advanceCents,
     advanceEntryId,
     settledAt: transaction.now.toISOString(),
-    settlement: { id: settlementId, deductions, balanceCents, balanceEntryId, withholdingEntryId },
+    settlement: {
+      id: settlementId,
+      deductions,
+      balanceCents,
+      balanceEntryId,
+      withholdingEntryId,
+      dueDate,
+      ...(inssCeilingCents && { inssCeilingCents }),
+    },
   });
 }

@@ -11,3 +11,4 @@ export * from './transitions';
 export * from './tripForm';
 export * from './tripLoads';
 export * from './tripState';
+export * from './withholding';

@@ -21,6 +21,11 @@ import { taxDocumentStatusSchema } from '../fiscal/schemas';
 export const TRIP_STATUSES = ['planned', 'started', 'delivered', 'closed', 'cancelled'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
 
+export const MAX_TRAILER_COUNT = 3;
+
+/** The limit of the manifest's schema. */
+export const MAX_CROSSED_STATE_COUNT = 25;
+
 export const stopSchema = z.object({
   id: idSchema,
   place: nameSchema,
@@ -45,7 +50,7 @@ export const tripSchema = recordSchema.extend({
   plannedDate: calendarDateSchema,
   vehicleId: idSchema.nullable(),
   vehiclePlate: shortTextSchema,
-  trailerIds: z.array(idSchema).max(3),
+  trailerIds: z.array(idSchema).max(MAX_TRAILER_COUNT, 'trips.tooManyTrailers'),
   driverId: idSchema.nullable(),
   driverName: shortTextSchema,
   aggregateId: idSchema.nullable(),
@@ -54,7 +59,7 @@ export const tripSchema = recordSchema.extend({
   advanceCents: centsSchema,
   stops: z.array(stopSchema).max(LIMITS.stopsPerTrip, 'common.tooManyStops'),
   /** States between the first and the last, in order, for the manifest. */
-  crossedStates: z.array(z.string().length(2)).max(25),
+  crossedStates: z.array(z.string().length(2)).max(MAX_CROSSED_STATE_COUNT, 'trips.tooManyStates'),
 
   // Only the server writes the remaining fields.
   status: z.enum(TRIP_STATUSES),
@@ -80,6 +85,10 @@ export const tripSchema = recordSchema.extend({
       balanceCents: centsSchema,
       balanceEntryId: idSchema.nullable(),
       withholdingEntryId: idSchema.nullable(),
+      /** The balance's due date when it was settled. Older settlements lack it. */
+      dueDate: calendarDateSchema.optional(),
+      /** Present when the withholding was calculated with an INSS ceiling. */
+      inssCeilingCents: centsSchema.optional(),
     })
     .nullable(),
 });

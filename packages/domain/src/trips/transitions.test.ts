@@ -2,7 +2,7 @@ import { buildInvoiceKey } from '../../../../dev/seed/recordBuilders';
 import { MemoryStore } from '../../../../test/support/memoryStore';
 import { applyPayment, reversePayment } from '../finance';
 import { recordTripAdvance } from './advance';
-import { cancelTrip } from './transitions';
+import { cancelTrip, closeTrip } from './transitions';
 
 const CHECKED_KEYS = [buildInvoiceKey(1), buildInvoiceKey(2)];
 
@@ -84,4 +84,21 @@ test('a load whose keys changed in transit returns from an aborted trip without 
   const { store, abort } = await setUpStartedTrip([...CHECKED_KEYS, buildInvoiceKey(3)]);
   await abort(true);
   expect(store.read('loads', 'load')).toMatchObject({ status: 'awaitingCheck', check: null });
+});
+
+test("Close adds the route's 500 km to a trailer once, also when repeated", async () => {
+  const store = new MemoryStore();
+  store.add('companies', { id: 'company' });
+  store.add('vehicles', { id: 'trailer', kind: 'trailer', odometerKm: 12_000 });
+  store.add('trips', {
+    id: 'trip',
+    status: 'delivered',
+    vehicleId: store.add('vehicles').id,
+    trailerIds: ['trailer'],
+  });
+  const close = () =>
+    store.runTransaction((transaction) => closeTrip(transaction, store.read('trips', 'trip'), 51_000));
+  await close();
+  await close();
+  expect(store.read('vehicles', 'trailer').odometerKm).toBe(12_500);
 });

@@ -1,7 +1,7 @@
 import { listExpectedKeys } from '../conferences/comparison';
 import { DomainError } from '../core';
 import type { Payment } from '../finance/schemas';
-import { advanceOdometer } from '../fleet/odometer';
+import { addTrailerDistance, advanceOdometer } from '../fleet/odometer';
 import type { MaintenancePlan, Vehicle } from '../fleet/schemas';
 import { requiresNewCheck } from '../loads/loadRules';
 import type { Load, LoadStatus } from '../loads/schemas';
@@ -114,6 +114,8 @@ export async function closeTrip(
 
   const today = await transaction.getToday();
   await transaction.update('vehicles', vehicle.id, advanceOdometer(vehicle, endOdometerKm, today));
+  // The vehicle's reading at a late Close can include later trips, so trailers take the route's distance.
+  await addTrailerDistance(transaction, trip.trailerIds, getRouteKm(trip.stops), today);
   const closedTrip = await transaction.update('trips', trip.id, {
     status: 'closed',
     closedAt: transaction.now.toISOString(),
@@ -165,7 +167,8 @@ export async function cancelTrip(
   // The manifest of a trip that has left is closed after the abort, as after a delivery.
   if (trip.status === 'planned') assertNoLiveManifest(trip);
 
-  for (const load of await getTripLoads(transaction, trip)) await freeLoad(transaction, load);
+  const loads = await getTripLoads(transaction, trip);
+  await Promise.all(loads.map((load) => freeLoad(transaction, load)));
   await transaction.update('trips', trip.id, {
     status: 'cancelled',
     cancellationReason: reason,

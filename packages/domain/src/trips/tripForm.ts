@@ -3,9 +3,7 @@ import * as z from 'zod';
 import { idSchema, quantitySchema, shortTextSchema } from '../core';
 import { saveStop, stopInputSchema } from './route';
 import { advanceWithinFreightCheck, tripFieldsSchema, type TripInput } from './saveTrip';
-import type { Stop } from './schemas';
-
-export const MAX_TRAILER_COUNT = 3;
+import { MAX_TRAILER_COUNT, type Stop } from './schemas';
 
 /** The trip form. `origin`, `destination` and `distanceKm` give a new trip its first two stops. */
 export const tripFormSchema = tripFieldsSchema

@@ -5,3 +5,4 @@ export * from './TripPickerField';
 export * from './TripRow';
 export * from './TripCard';
 export * from './crewQueries';
+export * from './withholdingQueries';

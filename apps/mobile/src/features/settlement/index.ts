@@ -1,5 +1,6 @@
 export { useReopenSettlement } from './model/useReopenSettlement';
 export { useSettlementForm } from './model/useSettlementForm';
 export { useShareReceipt } from './model/useShareReceipt';
-export { DeductionFields, WithholdingFields } from './ui/SettlementFields';
+export { DeductionFields } from './ui/DeductionFields';
 export { LiveSettlementBalance, SettlementBreakdown } from './ui/SettlementBreakdown';
+export { WithholdingFields } from './ui/WithholdingFields';

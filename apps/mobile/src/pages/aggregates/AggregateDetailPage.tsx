@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VehicleRow } from '@/entities/vehicle';
-import { useAnonymizeAction } from '@/features/anonymization';
 import { useRecord, useWorkspace } from '@/shared/session';
 import { Card, RowGroup, Section, ValueRow } from '@/shared/ui';
 import { PersonDetailScreen } from '@/widgets/people';
@@ -27,11 +26,7 @@ function AggregateDetail({ aggregate }: { aggregate: Aggregate }): ReactNode {
   const bankAccount = useRecord('aggregateBankAccounts', canReadAccount ? aggregate.id : null).data;
 
   return (
-    <PersonDetailScreen
-      collection="aggregates"
-      person={aggregate}
-      extraAction={useAnonymizeAction('aggregates', aggregate)}
-    >
+    <PersonDetailScreen collection="aggregates" person={aggregate}>
       {vehicle && (
         <RowGroup>
           <VehicleRow vehicle={vehicle} />

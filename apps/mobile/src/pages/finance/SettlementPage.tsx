@@ -86,7 +86,7 @@ function SettlementForm({ trip }: { trip: Trip }): ReactNode {
       </FieldRow>
       <DateField control={control} name="dueDate" label={t('finance.settlement.dueDate')} />
       <DeductionFields control={control} />
-      <WithholdingFields form={form} />
+      <WithholdingFields form={form} trip={trip} />
     </FormScreen>
   );
 }

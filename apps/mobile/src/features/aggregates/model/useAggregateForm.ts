@@ -6,13 +6,9 @@ import {
   createAggregate,
   updateAggregate,
 } from '@eixo/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type InlineAction, useFeedback } from '@/shared/feedback';
-import { type Form, useSubmit, useTaxIdConfirmation, useZodForm } from '@/shared/form';
-import { useNewId } from '@/shared/services';
-import { useWorkspace } from '@/shared/session';
+import { type PersonForm, usePersonForm } from '@/shared/form';
 
 const EMPTY_AGGREGATE: AggregateInput = {
   name: '',
@@ -37,33 +33,17 @@ export function useAggregateForm({
   bankAccount,
   initialName = '',
   onSaved,
-}: AggregateFormOptions): {
-  form: Form<AggregateInput>;
-  submit: InlineAction;
-} {
+}: AggregateFormOptions): PersonForm<AggregateInput> {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
-  const { showMessage } = useFeedback();
-  const confirmTaxId = useTaxIdConfirmation();
-  const newId = useNewId();
-  const id = aggregate?.id ?? newId;
-  const [openedInput] = useState<AggregateInput>({
-    ...EMPTY_AGGREGATE,
-    name: initialName,
-    ...bankAccount,
-    ...aggregate,
+  const person = aggregate && { ...EMPTY_AGGREGATE, ...bankAccount, ...aggregate };
+  return usePersonForm({
+    schema: aggregateInputSchema,
+    person,
+    initialValues: person ?? { ...EMPTY_AGGREGATE, name: initialName },
+    create: createAggregate,
+    update: (transaction, openedPerson, input) =>
+      updateAggregate(transaction, openedPerson.id, openedPerson, input),
+    savedMessage: t('trips.aggregates.saved'),
+    onSaved,
   });
-
-  const form = useZodForm(aggregateInputSchema, openedInput);
-  const submit = useSubmit(form, async (input) => {
-    if (input.taxId !== openedInput.taxId && !(await confirmTaxId(input.taxId))) return;
-    await workspace.write((transaction) =>
-      aggregate
-        ? updateAggregate(transaction, id, openedInput, input)
-        : createAggregate(transaction, id, input),
-    );
-    showMessage(t('trips.aggregates.saved'));
-    onSaved(id);
-  });
-  return { form, submit };
 }

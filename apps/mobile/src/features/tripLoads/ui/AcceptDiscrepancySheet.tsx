@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sendTripCommand } from '@/entities/trip';
 import { useFeedback } from '@/shared/feedback';
-import { FormSheet, TextField, useSubmit, useZodForm } from '@/shared/form';
+import { ReasonSheet } from '@/shared/form';
 import { useRecord, useWorkspace } from '@/shared/session';
 import { Card, Text, TextButton, ValueRow } from '@/shared/ui';
 
@@ -18,20 +18,19 @@ export function AcceptDiscrepancySheet({ load, onDismiss }: { load: Load; onDism
   const conference = useRecord('conferences', reviewedCheck?.conferenceId ?? null).data;
   const reference = formatReference('loads', load.number);
 
-  const form = useZodForm(discrepancyAcceptanceInputSchema, { reason: '' });
-  const submit = useSubmit(form, async ({ reason }) => {
+  async function accept(reason: string): Promise<void> {
     if (!reviewedCheck) throw new DomainError('trips.checkChanged');
     const { conferenceId } = reviewedCheck;
     await sendTripCommand(workspace, { action: 'acceptDiscrepancy', loadId: load.id, conferenceId, reason });
     showMessage(t('trips.discrepancy.accepted', { reference }));
-    onDismiss();
-  });
+  }
 
   return (
-    <FormSheet
+    <ReasonSheet
       title={t('trips.discrepancy.title', { reference })}
-      form={form}
-      submit={submit}
+      schema={discrepancyAcceptanceInputSchema}
+      hint={t('trips.discrepancy.hint')}
+      onSubmit={accept}
       submitLabel={t('trips.discrepancy.accept')}
       onDismiss={onDismiss}
     >
@@ -66,13 +65,6 @@ export function AcceptDiscrepancySheet({ load, onDismiss }: { load: Load; onDism
           />
         </Card>
       )}
-      <TextField
-        control={form.control}
-        name="reason"
-        kind="note"
-        label={t('trips.reason')}
-        hint={t('trips.discrepancy.hint')}
-      />
-    </FormSheet>
+    </ReasonSheet>
   );
 }

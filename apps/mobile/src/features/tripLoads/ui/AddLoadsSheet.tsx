@@ -1,4 +1,4 @@
-import { DomainError, getCombinedCapacityKg, getTotalWeightKg, type Load } from '@eixo/domain';
+import { DomainError, getCombinedCapacityKg, getTotalWeightKg, LIMITS, type Load } from '@eixo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,6 +29,8 @@ export function AddLoadsSheet({
 
   const add = useInlineAction(async () => {
     if (loadIds.length === 0) throw new DomainError('trips.noLoadSelected');
+    if (new Set([...trip.loadIds, ...loadIds]).size > LIMITS.loadsPerTrip)
+      throw new DomainError('common.tooManyLoads');
     try {
       await sendTripCommand(workspace, { action: 'addLoads', tripId: trip.id, loadIds });
     } catch (error) {

@@ -43,7 +43,7 @@ export function CancelTripSheet({ trip, action, onDismiss }: CancelTripSheetProp
       <Text variant="detail" color="muted">
         {t(`trips.${action}.message`)}
       </Text>
-      <TextField control={form.control} name="reason" kind="note" label={t('trips.reason')} />
+      <TextField control={form.control} name="reason" kind="note" label={t('common.reason')} />
       {hasAdvance && (
         <SelectField
           control={form.control}

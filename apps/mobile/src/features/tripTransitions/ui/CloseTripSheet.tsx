@@ -10,10 +10,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sendTripCommand } from '@/entities/trip';
+import { useReadingConfirmation } from '@/entities/vehicle';
 import { useFeedback } from '@/shared/feedback';
 import { FormSheet, NumberField, useSubmit, useZodForm } from '@/shared/form';
 import { useFormatter } from '@/shared/i18n';
-import { useWorkspace } from '@/shared/session';
+import { useToday, useWorkspace } from '@/shared/session';
 import { Text } from '@/shared/ui';
 
 export function CloseTripSheet({
@@ -29,8 +30,12 @@ export function CloseTripSheet({
   const workspace = useWorkspace();
   const { showMessage } = useFeedback();
   const { formatDistance } = useFormatter();
+  const today = useToday();
+  const confirmReading = useReadingConfirmation(vehicle);
   const form = useZodForm(tripClosingInputSchema, { endOdometerKm: estimateEndOdometerKm(trip, vehicle) });
   const submit = useSubmit(form, async (input) => {
+    if (input.endOdometerKm > vehicle.odometerKm && !(await confirmReading(input.endOdometerKm, today)))
+      return;
     await sendTripCommand(workspace, { action: 'close', tripId: trip.id, ...input });
     showMessage(t('trips.close.done'));
     onDismiss();

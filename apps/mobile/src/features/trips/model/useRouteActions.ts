@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useFeedback } from '@/shared/feedback';
 import { useWorkspace } from '@/shared/session';
 
-interface RouteActions {
+export interface RouteActions {
   /** The stored stops, or the new order while it is being saved. */
   stops: Stop[];
   isSaving: boolean;

@@ -1,21 +1,20 @@
 import { spacing } from '@eixo/design-tokens';
-import { getRouteKm, type Stop, type Trip } from '@eixo/domain';
+import { getRouteKm, LIMITS, type Stop, type Trip } from '@eixo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import { useFeedback } from '@/shared/feedback';
 import { useFormatter } from '@/shared/i18n';
-import { ActionSheet, Card, Section, Text } from '@/shared/ui';
+import { Button, Card, Section, Sheet, Text } from '@/shared/ui';
 
 import { useRouteActions } from '../model/useRouteActions';
-import { DRAG_HANDLE_WIDTH, StopRow } from './StopRow';
+import { StopList } from './StopList';
+import { StopMenu } from './StopMenu';
+import { StopRow } from './StopRow';
 
-/** Only a touch on a handle reaches the list's pan gesture, so the screen scrolls everywhere else. */
-const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH };
-
-/** Below the scroll views' touch slop, so that the drag wins against the screen's scrolling. */
-const DRAG_ACTIVATION_DISTANCE = 4;
+/** A dragged stop cannot scroll the trip's screen, so a longer route is reordered in a sheet. */
+const MAX_INLINE_STOP_COUNT = 7;
 
 interface RouteSectionProps {
   trip: Trip;
@@ -26,26 +25,26 @@ interface RouteSectionProps {
 export function RouteSection({ trip, onEditStop }: RouteSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const { stops, isSaving, moveStopTo, deleteStop } = useRouteActions(trip);
+  const { showMessage } = useFeedback();
+  const route = useRouteActions(trip);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [menuStopId, setMenuStopId] = useState<string | null>(null);
+  const { stops } = route;
   const menuStop = stops.find(({ id }) => id === menuStopId);
   const isPlanned = trip.status === 'planned';
+  const openMenu = isPlanned ? (stop: Stop) => setMenuStopId(stop.id) : undefined;
+  const title =
+    stops.length > 1
+      ? t('trips.route.titleWithDistance', { distance: formatDistance(getRouteKm(stops)) })
+      : t('trips.route.title');
 
-  const getIndex = (stop: Stop): number => stops.findIndex(({ id }) => id === stop.id);
-  const getPosition = (stop: Stop): { isFirst: boolean; isLast: boolean } => ({
-    isFirst: getIndex(stop) === 0,
-    isLast: getIndex(stop) === stops.length - 1,
-  });
+  function addStop(): void {
+    if (stops.length < LIMITS.stopsPerTrip) onEditStop(null);
+    else showMessage(t('common.errors.tooManyStops'));
+  }
 
   return (
-    <Section
-      title={
-        stops.length > 1
-          ? t('trips.route.titleWithDistance', { distance: formatDistance(getRouteKm(stops)) })
-          : t('trips.route.title')
-      }
-      action={isPlanned && { label: t('trips.route.addStop'), onPress: () => onEditStop(null) }}
-    >
+    <Section title={title} action={isPlanned && { label: t('trips.route.addStop'), onPress: addStop }}>
       {stops.length === 0 ? (
         <Card>
           <Text variant="detail" color="muted">
@@ -54,66 +53,65 @@ export function RouteSection({ trip, onEditStop }: RouteSectionProps): ReactNode
         </Card>
       ) : (
         <Card style={styles.timeline}>
-          {isPlanned ? (
-            <DraggableFlatList
-              data={stops}
-              keyExtractor={(stop) => stop.id}
-              scrollEnabled={false}
-              initialNumToRender={stops.length}
-              dragHitSlop={DRAG_AREA}
-              activationDistance={DRAG_ACTIVATION_DISTANCE}
-              onDragEnd={({ data, to }) => data[to] && moveStopTo(data[to], to)}
-              renderItem={({ item: stop, drag, isActive }) => (
-                <StopRow
-                  stop={stop}
-                  {...getPosition(stop)}
-                  editing={{
-                    isDragged: isActive,
-                    onPress: () => setMenuStopId(stop.id),
-                    onDragStart: () => void (isSaving || drag()),
-                    onMove: (offset) => moveStopTo(stop, getIndex(stop) + offset),
-                  }}
-                />
-              )}
-            />
+          {stops.length > MAX_INLINE_STOP_COUNT ? (
+            <RouteSummary stops={stops} onPressStop={openMenu} onShowAll={() => setIsSheetOpen(true)} />
           ) : (
-            stops.map((stop) => <StopRow key={stop.id} stop={stop} {...getPosition(stop)} />)
+            <StopList route={route} onPressStop={openMenu} />
           )}
         </Card>
       )}
+      {isSheetOpen && (
+        <Sheet title={title} isList onDismiss={() => setIsSheetOpen(false)}>
+          <StopList route={route} isScrollable onPressStop={openMenu} />
+        </Sheet>
+      )}
       {menuStop && (
-        <ActionSheet
-          title={menuStop.place}
+        <StopMenu
+          stop={menuStop}
+          route={route}
+          onEdit={() => onEditStop(menuStop.id)}
           onDismiss={() => setMenuStopId(null)}
-          actions={[
-            {
-              label: t('trips.route.editStop'),
-              icon: 'create-outline',
-              onPress: () => onEditStop(menuStop.id),
-            },
-            !getPosition(menuStop).isFirst && {
-              label: t('trips.route.moveUp'),
-              icon: 'arrow-up',
-              onPress: () => moveStopTo(menuStop, getIndex(menuStop) - 1),
-            },
-            !getPosition(menuStop).isLast && {
-              label: t('trips.route.moveDown'),
-              icon: 'arrow-down',
-              onPress: () => moveStopTo(menuStop, getIndex(menuStop) + 1),
-            },
-            {
-              label: t('trips.route.removeStop'),
-              icon: 'trash-outline',
-              isDestructive: true,
-              onPress: () => deleteStop(menuStop),
-            },
-          ]}
         />
       )}
     </Section>
   );
 }
 
+/** The first two and the last two stops, around a button that opens the whole route. */
+function RouteSummary({
+  stops,
+  onPressStop,
+  onShowAll,
+}: {
+  stops: Stop[];
+  onPressStop?(stop: Stop): void;
+  onShowAll(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const renderStop = (stop: Stop): ReactNode => (
+    <StopRow
+      key={stop.id}
+      stop={stop}
+      isFirst={stop === stops[0]}
+      isLast={stop === stops.at(-1)}
+      onPress={onPressStop && (() => onPressStop(stop))}
+    />
+  );
+  return (
+    <>
+      {stops.slice(0, 2).map(renderStop)}
+      <Button
+        label={t('trips.route.showAll', { total: stops.length })}
+        variant="secondary"
+        onPress={onShowAll}
+        style={styles.showAllButton}
+      />
+      {stops.slice(-2).map(renderStop)}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: 0, paddingVertical: spacing.sm, gap: 0 },
+  showAllButton: { marginHorizontal: spacing.md },
 });

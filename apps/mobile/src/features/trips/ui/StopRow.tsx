@@ -12,9 +12,8 @@ export const DRAG_HANDLE_WIDTH = 56;
 
 const MARKER_SIZE = 12;
 
-interface StopEditing {
+interface StopDragging {
   isDragged: boolean;
-  onPress(): void;
   onDragStart(): void;
   onMove(offset: -1 | 1): void;
 }
@@ -23,12 +22,13 @@ interface StopRowProps {
   stop: Stop;
   isFirst: boolean;
   isLast: boolean;
-  /** Absent when the route can no longer change. */
-  editing?: StopEditing;
+  onPress?(): void;
+  /** Adds the drag handle. */
+  dragging?: StopDragging;
 }
 
 /** One stop of the route's timeline. */
-export function StopRow({ stop, isFirst, isLast, editing }: StopRowProps): ReactNode {
+export function StopRow({ stop, isFirst, isLast, onPress, dragging }: StopRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const styles = useStyles();
@@ -46,27 +46,29 @@ export function StopRow({ stop, isFirst, isLast, editing }: StopRowProps): React
   );
 
   return (
-    <Inline gap="md" align="stretch" style={[styles.row, editing?.isDragged && styles.draggedRow]}>
+    <Inline
+      gap="md"
+      align="stretch"
+      style={[styles.row, !dragging && styles.rowWithoutHandle, dragging?.isDragged && styles.draggedRow]}
+    >
       <Column gap="none" align="center">
         <View style={[styles.connector, isFirst && styles.hidden]} />
         <View style={[styles.marker, isLast && styles.lastMarker, isFirst && styles.firstMarker]} />
         <View style={[styles.connector, isLast && styles.hidden]} />
       </Column>
-      {editing ? (
-        <>
-          <Touchable onPress={editing.onPress} style={styles.description}>
-            {description}
-          </Touchable>
-          <DragHandle place={stop.place} editing={editing} />
-        </>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.description}>
+          {description}
+        </Touchable>
       ) : (
         <View style={styles.description}>{description}</View>
       )}
+      {dragging && <DragHandle place={stop.place} dragging={dragging} />}
     </Inline>
   );
 }
 
-function DragHandle({ place, editing }: { place: string; editing: StopEditing }): ReactNode {
+function DragHandle({ place, dragging }: { place: string; dragging: StopDragging }): ReactNode {
   const { t } = useTranslation();
   return (
     <View
@@ -77,11 +79,11 @@ function DragHandle({ place, editing }: { place: string; editing: StopEditing })
         { name: 'moveDown', label: t('trips.route.moveDown') },
       ]}
       onAccessibilityAction={({ nativeEvent }) =>
-        editing.onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        dragging.onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
       }
       // The responder starts the drag at the touch itself; a Pressable can report it after the release.
       onStartShouldSetResponder={() => true}
-      onResponderGrant={() => editing.onDragStart()}
+      onResponderGrant={() => dragging.onDragStart()}
       style={useStyles().handle}
     >
       <Icon name="reorder-two-outline" color="muted" />
@@ -91,6 +93,7 @@ function DragHandle({ place, editing }: { place: string; editing: StopEditing })
 
 const useStyles = defineStyles((palette) => ({
   row: { paddingLeft: spacing.lg, borderRadius: radii.control },
+  rowWithoutHandle: { paddingRight: spacing.lg },
   draggedRow: { backgroundColor: palette.surfaceVariant },
   connector: { flex: 1, width: 2, backgroundColor: palette.border },
   hidden: { opacity: 0 },

@@ -5,7 +5,6 @@ export const trips: typeof english = {
   edit: 'Editar viagem',
   save: 'Salvar viagem',
   saved: 'Viagem salva',
-  reason: 'Motivo',
   loadCount_zero: 'Sem cargas',
   loadCount_one: '{{count}} carga',
   loadCount_other: '{{count}} cargas',
@@ -118,6 +117,7 @@ export const trips: typeof english = {
     start: 'Partida',
     leg: '+ {{distance}}',
     legToReview: '+ {{distance}} · revise este trecho',
+    showAll: 'Ver as {{total}} paradas',
     addStop: 'Incluir parada',
     editStop: 'Editar parada',
     saveStop: 'Salvar parada',
@@ -239,6 +239,14 @@ export const trips: typeof english = {
     unpaid: 'Não, ou foi devolvido',
     unpaidHint: 'Não gera custo no Financeiro.',
   },
+  withholding: {
+    breakdown:
+      'INSS {{inss}}, SEST {{sest}} e SENAT {{senat}}. Reduza se o teto foi atingido em outras fontes pagadoras.',
+    nearCeiling: 'Este acerto pode atingir o teto do INSS. Já retido no mês: {{amount}}.',
+    ceiling: 'Teto do INSS em {{year}}',
+    ceilingHint: 'O limite mensal do salário de contribuição. Fica guardado até o fim do ano.',
+    historyIncomplete: 'O histórico ainda está carregando, e pode faltar INSS já retido no mês.',
+  },
   sheet: {
     share: 'Compartilhar ficha da viagem',
     total: 'Total',
@@ -309,6 +317,8 @@ export const trips: typeof english = {
     ciotUnavailable: 'A instituição de pagamento não respondeu. Tentar de novo nunca gera um segundo código.',
     cpfRequired: 'Informe um CPF (11 dígitos).',
     driverBusy: 'O motorista está em {{reference}}. Entregue essa viagem ou troque o motorista.',
+    inssCeilingTooLow:
+      'Informe o teto do salário de contribuição, não do desconto. É de ao menos R$ 7.786,02.',
     invalidCiot: 'O CIOT tem 12 dígitos, ou 16 caracteres com o verificador.',
     liveManifest: 'Cancele o MDF-e antes de alterar a viagem.',
     loadDiscrepancy: '{{reference}} tem divergência. É preciso conferir de novo ou um gerente aceitar.',
@@ -323,6 +333,8 @@ export const trips: typeof english = {
     odometerBelowCurrent: 'O hodômetro final não pode ser menor que a leitura atual do veículo.',
     stopRemoved: 'Alguém removeu esta parada.',
     stopsMissing: 'Inclua ao menos 2 paradas antes da saída.',
+    tooManyStates: 'Uma viagem passa por no máximo 25 estados.',
+    tooManyTrailers: 'Uma viagem leva no máximo 3 carretas.',
     trailerAsVehicle: '{{plate}} é uma carreta. Escolha o veículo que a puxa.',
     vehicleAsTrailer: '{{plate}} não é uma carreta.',
     vehicleBusy: 'O veículo está em {{reference}}. Entregue essa viagem ou troque o veículo.',
