@@ -51,6 +51,15 @@ test("a driver's phone number opens the dialer", async () => {
   await waitFor(() => expect(openUrl).toHaveBeenCalledWith('tel:19995550101'));
 });
 
+test('a stored tax id is shown with its punctuation', async () => {
+  const company = await TestCompany.create();
+  const customer = await company.add('customers', { taxId: '12345678000195' });
+
+  await renderApp(company.manager, `/customers/${customer.id}/edit`);
+
+  expect(await screen.findByLabelText('Tax ID')).toHaveDisplayValue('12.345.678/0001-95');
+});
+
 test('leaving a changed form asks first', async () => {
   const company = await TestCompany.create();
   await renderApp(company.manager, '/customers/new');

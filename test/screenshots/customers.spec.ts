@@ -6,7 +6,7 @@ const LONG_NAME = 'Cooperativa Agroindustrial dos Produtores de Grãos do Alto P
 captureScreens('customers', 'manager', async ({ app, demo, texts, capture }) => {
   await capture('customer-list', '/customers');
   await capture('customer-detail', `/customers/${demo.examples.customer.id}`);
-  await app.findText(texts.customers.fields.paymentTerms).scrollIntoViewIfNeeded();
+  await app.findText(texts.customers.detail.recentLoads).scrollIntoViewIfNeeded();
   await capture('customer-detail-end');
   await app.press(texts.common.actions.more);
   await app.press(texts.common.actions.delete);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { adminFirestore } from '../../dev/admin';
+import { DEMO_PASSWORD } from '../../dev/seed/seedDemoCompany';
 import { scanBarcode, setDatabaseFault, setOnline } from '../e2e/support/standIns';
 import { buildInvoiceKey, TestCompany } from '../support/testCompany';
 import { captureScreens } from './captureScreens';
@@ -37,6 +38,12 @@ captureScreens('states of the first sync', 'signedOut', async ({ app, texts: { c
   releaseRequests();
   await setOnline(page, true);
   await page.getByTestId('tab-bar').waitFor();
+});
+
+captureScreens('states of the history', 'signedOut', async ({ app, demo, texts, captureNow }) => {
+  await app.submitSignIn(demo.users.manager, DEMO_PASSWORD);
+  await app.expectText(`${texts.common.states.loadingHistory} · `);
+  await captureNow('state-loading-history');
 });
 
 captureScreens('states of a list', 'signedOut', async ({ app, texts: { common }, capture, captureNow }) => {

@@ -15,9 +15,14 @@ export class AppDriver {
     });
   }
 
+  /** Resolves when the first sync is complete. */
   async signIn(user: { email: string }, password = TEST_PASSWORD): Promise<void> {
     await this.submitSignIn(user, password);
     await this.page.getByTestId('tab-bar').waitFor({ timeout: 60_000 });
+    await this.findText(/^(Loading history|Carregando histórico)/).waitFor({
+      state: 'hidden',
+      timeout: 120_000,
+    });
   }
 
   /** Works in either language, and does not wait for the first sync. */

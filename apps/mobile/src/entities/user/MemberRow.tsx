@@ -13,7 +13,7 @@ export const MemberRow = memoizeRow(function MemberRow({ user }: { user: User })
       leading={<Avatar name={user.name} />}
       title={isCurrentUser ? t('team.users.you', { name: user.name }) : user.name}
       subtitle={t(`common.roles.${user.role}`)}
-      trailing={user.active ? undefined : <Badge label={t('team.member.inactive')} tone="neutral" />}
+      badge={user.active ? undefined : <Badge label={t('team.member.inactive')} tone="neutral" />}
       onPress={() => router.push(`/company/users/${user.id}`)}
     />
   );

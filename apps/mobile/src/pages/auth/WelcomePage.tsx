@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { acceptInvitation, AccountFooter, createCompany } from '@/features/auth';
 import { ActionError } from '@/shared/feedback';
-import { TextField, useSubmit, useTaxIdConfirmation, useZodForm } from '@/shared/form';
+import { TaxIdField, TextField, useSubmit, useTaxIdConfirmation, useZodForm } from '@/shared/form';
 import { useServices } from '@/shared/services';
 import { Button, Column, SegmentedControl } from '@/shared/ui';
 import { AccountScreen } from '@/widgets/screen';
@@ -71,7 +71,7 @@ export function WelcomePage(): ReactNode {
             kind="name"
             label={t('auth.company.companyName')}
           />
-          <TextField control={companyForm.control} name="taxId" kind="code" label={t('auth.company.taxId')} />
+          <TaxIdField control={companyForm.control} name="taxId" label={t('auth.company.taxId')} />
         </Column>
       ) : (
         <Column key="join" gap="lg">

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { PixKeyField } from '@/entities/pix';
 import { useSettingsForm } from '@/features/companySettings';
-import { FieldRow, SelectField, SwitchField, TextField, useTaxIdConfirmation } from '@/shared/form';
+import {
+  FieldRow,
+  SelectField,
+  SwitchField,
+  TaxIdField,
+  TextField,
+  useTaxIdConfirmation,
+} from '@/shared/form';
 import { useCompany } from '@/shared/session';
 import { RowGroup, Section } from '@/shared/ui';
 import { FormScreen } from '@/widgets/screen';
@@ -23,7 +30,7 @@ export function CompanyDetailsPage(): ReactNode {
   return (
     <FormScreen title={t('team.details.title')} form={form} submits={submits}>
       <TextField control={control} name="name" kind="name" label={t('team.details.name')} />
-      <TextField control={control} name="taxId" kind="code" label={t('team.details.taxId')} />
+      <TaxIdField control={control} name="taxId" label={t('team.details.taxId')} />
       <FieldRow>
         <TextField control={control} name="city" kind="name" label={t('team.details.city')} isOptional />
         <TextField control={control} name="phone" kind="phone" label={t('team.details.phone')} isOptional />

@@ -139,7 +139,7 @@ function UserDetail({ user, members }: { user: User; members: User[] }): ReactNo
           icon="id-card-outline"
           title={t(`common.roles.${user.role}`)}
           subtitle={t(`team.roleDescriptions.${user.role}`)}
-          trailing={
+          badge={
             user.active ? (
               <Badge label={t('team.member.active')} tone="success" />
             ) : (

@@ -39,12 +39,10 @@ export function CustomerDetailPage(): ReactNode {
 function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatter();
-  const company = useCompany();
   const history = useLocalQuery(getCustomerHistory, { customerId: customer.id, today: useToday() });
   const isHistoryComplete = useSyncStatus((status) => status.isHistoryComplete);
   const removalActions = useRemovalActions('customers', customer, customer.name);
   const anonymizeAction = useAnonymizeAction('customers', customer);
-  const { address } = customer;
 
   return (
     <Screen
@@ -93,6 +91,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
                 value={isHistoryComplete ? formatNumber(loadCount) : '–'}
               />
             </SummaryCard>
+            <ContactSection customer={customer} />
             {quotes.length > 0 && (
               <Section title={t('customers.detail.recentQuotes')}>
                 <RowGroup>
@@ -114,25 +113,33 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
           </>
         )}
       </QueryView>
-      <Section title={t('customers.sections.billing')}>
-        <ContactRows phone={customer.phone} email={customer.email} />
-        <Card>
-          <ValueRow
-            label={t('customers.fields.paymentTerms')}
-            value={t('customers.detail.dayCount', {
-              count: customer.paymentTermsDays ?? company.paymentTermsDays,
-            })}
-          />
-          {address && (
-            <ValueRow
-              label={t('customers.detail.address')}
-              value={[address.street, address.number, address.district, address.cityName, address.state]
-                .filter(Boolean)
-                .join(', ')}
-            />
-          )}
-        </Card>
-      </Section>
     </Screen>
+  );
+}
+
+function ContactSection({ customer }: { customer: Customer }): ReactNode {
+  const { t } = useTranslation();
+  const company = useCompany();
+  const { address } = customer;
+  return (
+    <Section title={t('customers.sections.billing')}>
+      <ContactRows phone={customer.phone} email={customer.email} />
+      <Card>
+        <ValueRow
+          label={t('customers.fields.paymentTerms')}
+          value={t('customers.detail.dayCount', {
+            count: customer.paymentTermsDays ?? company.paymentTermsDays,
+          })}
+        />
+        {address && (
+          <ValueRow
+            label={t('customers.detail.address')}
+            value={[address.street, address.number, address.district, address.cityName, address.state]
+              .filter(Boolean)
+              .join(', ')}
+          />
+        )}
+      </Card>
+    </Section>
   );
 }

@@ -64,8 +64,8 @@ export function HomePage(): ReactNode {
       <HistoryProgress />
       {canRead(role, 'financeEntries') && <ReceivablesSummary />}
       <CountTiles />
-      <Shortcuts />
       {canWrite(role, 'companies') && <SetupList />}
+      <Shortcuts />
       <AttentionSection />
     </Screen>
   );

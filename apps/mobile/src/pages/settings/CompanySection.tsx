@@ -33,7 +33,7 @@ export function CompanySection(): ReactNode {
       title: t('team.users.title'),
       subtitle:
         members && t('team.users.activeCount', { count: members.filter(({ active }) => active).length }),
-      trailing: requestCount ? (
+      badge: requestCount ? (
         <Badge label={t('team.users.requestCount', { count: requestCount })} tone="danger" />
       ) : undefined,
     },

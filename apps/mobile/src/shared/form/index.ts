@@ -7,6 +7,7 @@ export * from './PickerField';
 export * from './ReasonSheet';
 export * from './SelectField';
 export * from './SwitchField';
+export * from './TaxIdField';
 export * from './TextField';
 export * from './useDiscardConfirmation';
 export * from './usePersonForm';

@@ -42,7 +42,7 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }): Re
   const initials = [words[0], words.slice(1).at(-1)].map((word = '') => [...word][0] ?? '').join('');
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
-      <Text variant={size > 44 ? 'title' : 'detail'} weight="bold" color="brand">
+      <Text variant={size > 44 ? 'title' : 'detail'} weight="bold" color="brand" maxFontSizeMultiplier={1}>
         {initials.toUpperCase()}
       </Text>
     </View>

@@ -123,6 +123,6 @@ const useStyles = defineStyles((palette) => ({
   selectedChipLabel: { color: palette.surface },
   segments: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: palette.surfaceVariant },
   segmentTarget: { flex: 1, minHeight: touchTargets.standard, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: 10 },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: 10 },
   selectedSegment: { backgroundColor: palette.surface, boxShadow: '0 1px 3px rgba(17, 24, 39, 0.15)' },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, IconTile } from './Icon';
-import { Column, Inline } from './layout';
+import { Column, Inline, useHasLargeText } from './layout';
 import { type ColorName, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,8 @@ export interface RowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. A string is shown as muted text before the chevron. */
   trailing?: ReactNode;
+  /** A status badge in place of the chevron. Large text moves it below the subtitle. */
+  badge?: ReactNode;
   titleColor?: ColorName;
   onPress?(): void;
 }
@@ -31,11 +33,13 @@ export function Row({
   icon,
   tone,
   leading,
-  trailing,
+  badge,
+  trailing = badge ? null : undefined,
   titleColor,
   onPress,
 }: RowProps): ReactNode {
   const isTrailingText = typeof trailing === 'string';
+  const isBadgeBelow = useHasLargeText();
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
@@ -48,7 +52,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isBadgeBelow && badge && <Inline style={styles.badgeBelow}>{badge}</Inline>}
       </Column>
+      {!isBadgeBelow && badge}
       {isTrailingText ? (
         <Text
           variant="detail"
@@ -119,6 +125,7 @@ export function ValueRow({ label, value, color, isEmphasized }: ValueRowProps): 
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  badgeBelow: { marginTop: spacing.xs },
   trailingText: { maxWidth: '45%' },
   valueRow: { columnGap: spacing.lg },
   valueLabel: { flexGrow: 1, flexShrink: 1 },

@@ -46,8 +46,8 @@ export function Sheet({ title, onDismiss, header, footer, isList, children }: Sh
           aria-label={title}
           style={[styles.sheet, isList && styles.fill, { maxHeight, paddingBottom: keyboardInset }]}
         >
-          <Inline style={styles.titleRow}>
-            <Text role="heading" variant="title" fill>
+          <Inline align="flex-start" style={styles.titleRow}>
+            <Text role="heading" variant="title" fill style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
@@ -83,6 +83,7 @@ const useStyles = defineStyles((palette) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  title: { alignSelf: 'center', paddingVertical: spacing.xs },
   header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs, gap: spacing.md },
   footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },

@@ -12,11 +12,14 @@ export function HistoryProgress(): ReactNode {
     status.isHistoryComplete ? null : status.historyRecordCount,
   );
   if (recordCount === null) return null;
+
+  const title = t('common.states.loadingHistory');
+  const countText = t('common.states.historyRecordCount', { recordCount: formatNumber(recordCount) });
   return (
     <Notice
       tone="info"
       icon="cloud-download-outline"
-      message={t('common.states.loadingHistory', { recordCount: formatNumber(recordCount) })}
+      message={recordCount > 1 ? `${title} · ${countText}` : title}
     />
   );
 }

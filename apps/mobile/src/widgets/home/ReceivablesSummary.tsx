@@ -5,11 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { getFinanceSummary } from '@/entities/financeEntry';
 import { useFormatter } from '@/shared/i18n';
 import { useLocalQuery, useToday } from '@/shared/session';
-import { type ColorName, Column, Divider, Icon, Inline, SummaryCard, Text } from '@/shared/ui';
+import {
+  type ColorName,
+  Column,
+  Divider,
+  Icon,
+  Inline,
+  SummaryCard,
+  Text,
+  useHasLargeText,
+  ValueRow,
+} from '@/shared/ui';
 
 export function ReceivablesSummary(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const receivables = useLocalQuery(getFinanceSummary, { kind: 'receivable', today }).data;
   const payables = useLocalQuery(getFinanceSummary, { kind: 'payable', today }).data;
@@ -41,18 +52,24 @@ export function ReceivablesSummary(): ReactNode {
         </Text>
       </Column>
       <Divider />
-      <Inline wrap justify="space-between">
-        {figures.map(({ label, cents, color }) => (
-          <Column key={label} gap="none">
-            <Text variant="caption" color="muted">
-              {label}
-            </Text>
-            <Text variant="detail" weight="semibold" color={color} style={{ letterSpacing: -0.4 }}>
-              {formatTotal(cents)}
-            </Text>
-          </Column>
-        ))}
-      </Inline>
+      {hasLargeText ? (
+        figures.map(({ label, cents, color }) => (
+          <ValueRow key={label} label={label} value={formatTotal(cents)} color={color} />
+        ))
+      ) : (
+        <Inline wrap justify="space-between">
+          {figures.map(({ label, cents, color }) => (
+            <Column key={label} gap="none">
+              <Text variant="caption" color="muted">
+                {label}
+              </Text>
+              <Text variant="detail" weight="semibold" color={color} style={{ letterSpacing: -0.4 }}>
+                {formatTotal(cents)}
+              </Text>
+            </Column>
+          ))}
+        </Inline>
+      )}
     </SummaryCard>
   );
 }

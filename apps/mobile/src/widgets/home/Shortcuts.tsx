@@ -27,7 +27,13 @@ export function Shortcuts(): ReactNode {
       {shortcuts.map(({ name, icon }) => (
         <Touchable key={name} onPress={() => router.push(`/${name}`)} style={styles.shortcut}>
           <IconTile name={icon} size={44} />
-          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
             {t(`home.shortcuts.${name}`)}
           </Text>
         </Touchable>
@@ -38,5 +44,7 @@ export function Shortcuts(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { marginTop: spacing.xs, marginHorizontal: -spacing.md },
+  // Five labels fit at 360 points.
+  label: { fontSize: 11 },
   shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/shared/form';
+import { TaxIdField, TextField } from '@/shared/form';
 
 /** The fields that every customer needs. */
 export function CustomerFields({ control }: { control: Control<CustomerInput> }): ReactNode {
@@ -11,7 +11,7 @@ export function CustomerFields({ control }: { control: Control<CustomerInput> })
   return (
     <>
       <TextField control={control} name="name" kind="name" label={t('customers.fields.name')} />
-      <TextField control={control} name="taxId" kind="code" label={t('customers.fields.taxId')} />
+      <TaxIdField control={control} name="taxId" label={t('customers.fields.taxId')} />
       <TextField control={control} name="city" kind="name" label={t('customers.fields.city')} />
     </>
   );

@@ -19,7 +19,7 @@ export function InvitationRow({
       icon="mail-outline"
       title={invitation.email}
       subtitle={t(`common.roles.${invitation.role}`)}
-      trailing={isExpired ? <Badge label={t('team.invitation.expired')} tone="warning" /> : undefined}
+      badge={isExpired ? <Badge label={t('team.invitation.expired')} tone="warning" /> : undefined}
       onPress={onPress}
     />
   );

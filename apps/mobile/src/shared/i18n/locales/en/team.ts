@@ -53,7 +53,7 @@ export const team = {
   },
   terms: {
     title: 'Validity and terms',
-    summary: 'Quotes: {{quoteValidityDays}} d · payment: {{paymentTermsDays}} d',
+    summary: 'Quotes: {{quoteValidityDays}}\u00a0d · payment:\u00a0{{paymentTermsDays}}\u00a0d',
     quoteValidity: 'Quote validity',
     quoteValidityHint: 'How long a customer has to accept a new quote.',
     paymentTerms: 'Payment terms',

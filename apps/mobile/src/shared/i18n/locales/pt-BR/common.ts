@@ -50,7 +50,8 @@ export const common: typeof english = {
     offline: 'Sem conexão. Mostrando dados salvos.',
     offlineForm: 'Sem conexão. Você salva quando ela voltar.',
     syncFailed: 'Sem acesso ao servidor. Mostrando dados salvos.',
-    loadingHistory: 'Carregando histórico · {{recordCount}} registros',
+    loadingHistory: 'Carregando histórico',
+    historyRecordCount: '{{recordCount}} registros',
     firstSyncTitle: 'Preparando sua empresa',
     firstSyncHint:
       'O que está em aberto chega primeiro e fica salvo neste celular, para você ver mesmo sem sinal.',

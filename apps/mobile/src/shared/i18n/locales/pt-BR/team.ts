@@ -56,7 +56,7 @@ export const team: typeof english = {
   },
   terms: {
     title: 'Validade e prazos',
-    summary: 'Cotação: {{quoteValidityDays}} d · pagamento: {{paymentTermsDays}} d',
+    summary: 'Cotação: {{quoteValidityDays}}\u00a0d · pagamento:\u00a0{{paymentTermsDays}}\u00a0d',
     quoteValidity: 'Validade da cotação',
     quoteValidityHint: 'Tempo que o cliente tem para aceitar uma nova cotação.',
     paymentTerms: 'Prazo de pagamento',
@@ -198,7 +198,7 @@ export const team: typeof english = {
     emptyHint: 'Mudanças de situação e de valores aparecem aqui.',
     showOlder: 'Ver anteriores',
     automatic: 'Automático',
-    created: 'Cadastro como {{status}}',
+    created: 'Cadastro · {{status}}',
     fields: {
       totalCents: 'Total',
       cargoValueCents: 'Valor da carga',
