@@ -26,6 +26,7 @@ captureScreens(
     await capture('invoice-import-existing');
 
     await app.findText(invoices.targets.new).click();
+    // The commit gets no reply, so the progress state stays on screen.
     await app.page.route('**/documents:commit*', () => undefined);
     await app.press(invoices.createLoads_other.replace('{{count}}', '2'));
     await app.expectText(invoices.creating_other);

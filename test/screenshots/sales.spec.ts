@@ -1,4 +1,4 @@
-import { buildInvoiceKey } from '../support/testCompany';
+import { buildInvoiceKey, getRelativeDate, TestCompany } from '../support/testCompany';
 import { captureScreens } from './captureScreens';
 
 captureScreens('quotes', 'manager', async ({ app, demo, texts, capture }) => {
@@ -53,4 +53,16 @@ captureScreens('quotes and loads empty', 'emptyCompany', async ({ app, texts, ca
   await app.open('/quotes/new');
   await app.press(texts.quotes.actions.send);
   await capture('quote-form-errors');
+});
+
+captureScreens('closed quotes and loads', 'signedOut', async ({ app, capture }) => {
+  const company = await TestCompany.create();
+  const expiredQuote = await company.add('quotes', { validUntil: getRelativeDate(-3) });
+  const rejectedQuote = await company.add('quotes', { status: 'rejected' });
+  const cancelledLoad = await company.add('loads', { status: 'cancelled' });
+  await app.signIn(company.manager);
+
+  await capture('quote-expired', `/quotes/${expiredQuote.id}`);
+  await capture('quote-rejected', `/quotes/${rejectedQuote.id}`);
+  await capture('load-cancelled', `/loads/${cancelledLoad.id}`);
 });

@@ -16,7 +16,8 @@ export function MissingFieldList({ fields }: { fields: MissingField[] }): ReactN
   return (
     <RowGroup>
       {fields.map((missingField) => {
-        const { collection, id, field, recordName } = missingField;
+        const { collection, id, field } = missingField;
+        const recordName = collection === 'fiscalSettings' ? t('sefaz.title') : missingField.recordName;
         const path = getFieldPath(missingField);
         const canOpen = canOpenRoute(role, path);
         return (

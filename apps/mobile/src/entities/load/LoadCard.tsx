@@ -2,7 +2,7 @@ import { formatReference, type Load } from '@eixo/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { RouteEnds } from '@/entities/quote';
+import { CardHeading, RouteEnds } from '@/entities/quote';
 import { Card, Divider, Icon, Inline, memoizeRow, Text } from '@/shared/ui';
 
 import { getLoadTitle, LoadStatusBadge, useCargoSummary } from './LoadRow';
@@ -12,12 +12,7 @@ export const LoadCard = memoizeRow(function LoadCard({ load }: { load: Load }) {
   const getCargoSummary = useCargoSummary();
   return (
     <Card onPress={() => router.push(`/loads/${load.id}`)}>
-      <Inline>
-        <LoadStatusBadge load={load} />
-        <Text variant="caption" color="muted" align="right" numberOfLines={1} fill>
-          {getLoadTitle(load)}
-        </Text>
-      </Inline>
+      <CardHeading badge={<LoadStatusBadge load={load} />} title={getLoadTitle(load)} />
       {load.origin || load.destination ? (
         <RouteEnds origin={load.origin} destination={load.destination} />
       ) : (

@@ -37,15 +37,14 @@ export function useLoadDescription(): (load: Load) => RowProps {
     icon: 'cube-outline',
     title: getLoadTitle(load),
     subtitle: getCargoSummary(load),
-    trailing: <LoadStatusBadge load={load} />,
+    badge: <LoadStatusBadge load={load} />,
   });
 }
 
 export function LoadRow({
   load,
   onPress = () => router.push(`/loads/${load.id}`),
-  trailing = <LoadStatusBadge load={load} />,
-}: { load: Load } & Pick<RowProps, 'onPress' | 'trailing'>): ReactNode {
+}: { load: Load } & Pick<RowProps, 'onPress'>): ReactNode {
   const describeLoad = useLoadDescription();
-  return <Row {...describeLoad(load)} trailing={trailing} onPress={onPress} />;
+  return <Row {...describeLoad(load)} onPress={onPress} />;
 }

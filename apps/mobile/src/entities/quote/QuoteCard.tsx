@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormatter } from '@/shared/i18n';
 import { Card, Divider, Inline, memoizeRow, Row, Text } from '@/shared/ui';
 
+import { CardHeading } from './CardHeading';
 import { QuoteStatusBadge } from './QuoteStatusBadge';
 import { RouteEnds } from './RouteEnds';
 
@@ -12,12 +13,10 @@ export const QuoteCard = memoizeRow(function QuoteCard({ quote }: { quote: Quote
   const { formatDistance, formatMoney, formatWeight } = useFormatter();
   return (
     <Card onPress={() => router.push(`/quotes/${quote.id}`)}>
-      <Inline>
-        <QuoteStatusBadge quote={quote} />
-        <Text variant="caption" color="muted" align="right" numberOfLines={1} fill>
-          {`${formatReference('quotes', quote.number)} · ${quote.customerName}`}
-        </Text>
-      </Inline>
+      <CardHeading
+        badge={<QuoteStatusBadge quote={quote} />}
+        title={`${formatReference('quotes', quote.number)} · ${quote.customerName}`}
+      />
       <RouteEnds origin={quote.origin} destination={quote.destination} />
       <Divider />
       <Inline>
@@ -46,7 +45,7 @@ export function QuoteRow({
       icon="document-text-outline"
       title={`${formatReference('quotes', quote.number)} · ${formatMoney(quote.totalCents)}`}
       subtitle={showsCustomer ? `${quote.customerName}\n${route}` : route}
-      trailing={<QuoteStatusBadge quote={quote} showsExpiry={false} />}
+      badge={<QuoteStatusBadge quote={quote} showsExpiry={false} />}
       onPress={() => router.push(`/quotes/${quote.id}`)}
     />
   );

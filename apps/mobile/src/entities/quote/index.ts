@@ -1,3 +1,4 @@
+export * from './CardHeading';
 export * from './FreightLines';
 export * from './priceGuides';
 export * from './queries';

@@ -28,7 +28,7 @@ export function TaxDocumentRow({ document }: TaxDocumentProps): ReactNode {
       tone={TAX_DOCUMENT_STAGES[getTaxDocumentStage(document)].tone}
       title={t(`fiscal.${kind}.numbered`, { number })}
       subtitle={issuedDate ? formatDate(issuedDate) : t('fiscal.series', { series })}
-      trailing={<TaxDocumentBadge document={document} />}
+      badge={<TaxDocumentBadge document={document} />}
       onPress={() => router.push(`/tax-documents/${document.id}`)}
     />
   );

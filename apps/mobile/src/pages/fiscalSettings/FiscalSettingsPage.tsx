@@ -67,7 +67,7 @@ function FiscalOverview({ settings }: { settings: FiscalSettingsFields }): React
         tone={isIncomplete ? 'warning' : hasSummary ? completeTone : 'neutral'}
         title={t(`sefaz.sections.${section}`)}
         subtitle={hasSummary ? summaries[section] : t(`sefaz.sectionHints.${section}`)}
-        trailing={isIncomplete ? <Badge label={t('sefaz.overview.toDo')} tone="warning" /> : undefined}
+        badge={isIncomplete ? <Badge label={t('sefaz.overview.toDo')} tone="warning" /> : undefined}
         onPress={() => router.push(`/company/fiscal/${section}`)}
       />
     );

@@ -139,7 +139,7 @@ export function BillingSection({
             icon="wallet-outline"
             title={chargeCents ? formatMoney(chargeCents) : t('loads.billing.noCharge')}
             subtitle={t(chargeCents ? 'loads.fields.charge' : 'loads.billing.noChargeHint')}
-            trailing={<Badge label={t('loads.billing.unbilled')} tone="warning" />}
+            badge={<Badge label={t('loads.billing.unbilled')} tone="warning" />}
             onPress={chargeCents ? undefined : openEditor}
           />
         )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/entities/address';
-import { FieldRow, SelectField, TextField } from '@/shared/form';
+import { FieldRow, SelectField, TaxIdField, TextField } from '@/shared/form';
 import { Notice, Section } from '@/shared/ui';
 
 import { SeriesFields } from './SeriesFields';
@@ -52,7 +52,7 @@ export function InsuranceFields({ control }: SettingsFieldsProps): ReactNode {
   return (
     <>
       <TextField {...bindField('insurerName')} kind="name" />
-      <TextField {...bindField('insurerTaxId')} kind="code" />
+      <TaxIdField {...bindField('insurerTaxId')} />
       <TextField {...bindField('policyNumber')} kind="code" />
       <TextField
         {...bindField('endorsementNumber')}
@@ -69,7 +69,7 @@ export function TechnicalContactFields({ control }: SettingsFieldsProps): ReactN
   return (
     <>
       <Notice tone="neutral" message={t('sefaz.contact.hint')} />
-      <TextField {...bindField('technicalContactTaxId')} kind="code" />
+      <TaxIdField {...bindField('technicalContactTaxId')} />
       <TextField {...bindField('technicalContactName')} kind="name" />
       <TextField {...bindField('technicalContactEmail')} kind="email" />
       <TextField {...bindField('technicalContactPhone')} kind="phone" />

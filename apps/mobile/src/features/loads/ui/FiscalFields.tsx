@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/entities/address';
-import { FieldRow, type Form, TextField } from '@/shared/form';
+import { FieldRow, type Form, TaxIdField, TextField } from '@/shared/form';
 import { useRecord } from '@/shared/session';
 import { Row, RowGroup, Section } from '@/shared/ui';
 
@@ -85,7 +85,7 @@ function PartyFields({
     >
       <TextField control={control} name={`${name}.name`} kind="name" label={t('loads.parties.name')} />
       <FieldRow>
-        <TextField control={control} name={`${name}.taxId`} kind="code" label={t('loads.parties.taxId')} />
+        <TaxIdField control={control} name={`${name}.taxId`} label={t('loads.parties.taxId')} />
         <TextField
           control={control}
           name={`${name}.stateRegistration`}

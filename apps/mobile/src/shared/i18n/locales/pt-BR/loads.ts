@@ -109,7 +109,7 @@ export const loads: typeof english = {
       resolveDiscrepancy: 'Resolva a divergência',
       assign: 'Inclua em uma viagem',
       depart: 'Sai na viagem {{trip}}',
-      deliver: 'Na estrada com a {{trip}}',
+      deliver: 'A caminho na {{trip}}',
       bill: 'Entregue, mas não faturada',
       delivered: 'Entrega concluída',
       cancelled: 'Esta carga foi cancelada',

@@ -117,7 +117,7 @@ export const quotes: typeof english = {
     email: 'E-mail',
   },
   email: {
-    title: 'Enviar cotação por e-mail',
+    title: 'Enviar por e-mail',
     to: 'E-mail do cliente',
     hint: 'A mensagem leva a rota, o preço e os dados da sua empresa.',
     submit: 'Enviar e-mail',
