@@ -70,16 +70,29 @@ service cloud.firestore {
         && changesOnly(fields);
     }
 
-    // ---- Values
+    // ---- Values. These mirror LIMITS and the schemas in packages/domain.
 
     function isText(value) { return value is string && value.size() <= 200; }
     function isName(value) { return isText(value) && value != ''; }
     function isNote(value) { return value is string && value.size() <= 2000; }
-    function isDate(value) { return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'); }
+    function isRequiredNote(value) { return isNote(value) && value != ''; }
+    function isDate(value) { return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'); }
     function isQuantity(value) { return value >= 0 && value <= 100000000; }
     function isCount(value) { return value is int && isQuantity(value); }
+    function isDayCount(value) { return value is int && value >= 0 && value <= 3650; }
     function isCents(value) { return value is int && value >= 0 && value <= 100000000000; }
-    function isOptionalMap(value) { return value == null || value is map; }
+    function isTaxId(value) { return value.matches('[0-9]{11}|[A-Z0-9]{12}[0-9]{2}'); }
+
+    function isAddress(value) {
+      return value.size() == 7 && isText(value.street) && isText(value.number) && isText(value.district)
+        && value.postalCode.matches('([0-9]{8})?') && isText(value.cityCode) && isText(value.cityName)
+        && isText(value.state);
+    }
+
+    function isOptionalPixKey(value) {
+      return value == null
+        || (value.size() == 2 && value.kind in ['cpf', 'cnpj', 'phone', 'email', 'random'] && isName(value.value));
+    }
 
     // Rules have no time zones, so dates are compared as YYYYMMDD numbers at a fixed offset from UTC.
     function toDateNumber(date) { return int(date.replace('-', '')); }
@@ -122,10 +135,10 @@ service cloud.firestore {
         && isValidCompany(request.resource.data);
 
       function isValidCompany(data) {
-        return isName(data.name) && isName(data.taxId) && isText(data.city) && isText(data.phone)
-          && isText(data.email) && data.timeZone.matches('America/[A-Za-z_]+')
-          && isCount(data.paymentTermsDays) && isCount(data.quoteValidityDays)
-          && data.requireCiot is bool && isOptionalMap(data.pixKey);
+        return isName(data.name) && isTaxId(data.taxId) && isText(data.city) && isText(data.phone)
+          && isText(data.email) && isDayCount(data.paymentTermsDays) && isDayCount(data.quoteValidityDays)
+          && data.timeZone in ['America/Sao_Paulo', 'America/Manaus', 'America/Rio_Branco', 'America/Noronha']
+          && data.requireCiot is bool && isOptionalPixKey(data.pixKey);
       }
     }
 
@@ -183,9 +196,10 @@ service cloud.firestore {
       }
 
       function isValidCustomer(data) {
-        return isName(data.name) && isName(data.taxId) && isName(data.city) && isText(data.phone)
-          && isText(data.email) && isText(data.stateRegistration) && isOptionalMap(data.address)
-          && (data.paymentTermsDays == null || isCount(data.paymentTermsDays)) && data.archived is bool;
+        return isName(data.name) && isTaxId(data.taxId) && isName(data.city) && isText(data.phone)
+          && isText(data.email) && isText(data.stateRegistration)
+          && (data.address == null || isAddress(data.address))
+          && (data.paymentTermsDays == null || isDayCount(data.paymentTermsDays)) && data.archived is bool;
       }
     }
 
@@ -264,7 +278,12 @@ service cloud.firestore {
           && (data.weightKg == null || isQuantity(data.weightKg))
           && (data.cargoValueCents == null || isCents(data.cargoValueCents))
           && data.invoiceKeys is list && data.invoiceKeys.size() <= 2000
-          && isOptionalMap(data.sender) && isOptionalMap(data.recipient);
+          && isOptionalParty(data.sender) && isOptionalParty(data.recipient);
+      }
+
+      function isOptionalParty(value) {
+        return value == null || (value.size() == 4 && isText(value.name) && isText(value.taxId)
+          && isText(value.stateRegistration) && isAddress(value.address));
       }
     }
 
@@ -330,7 +349,7 @@ service cloud.firestore {
     }
 
     function isValidPerson(data) {
-      return isName(data.name) && isName(data.taxId) && isText(data.phone) && data.archived is bool;
+      return isName(data.name) && isTaxId(data.taxId) && isText(data.phone) && data.archived is bool;
     }
 
     match /aggregates/{id} {
@@ -341,7 +360,7 @@ service cloud.firestore {
       function getAggregateFields() { return ['name', 'taxId', 'rntrc', 'phone', 'vehicleId', 'archived']; }
 
       function isValidAggregate(data) {
-        return isValidPerson(data) && isText(data.rntrc) && refersTo('vehicleId', 'vehicles');
+        return isValidPerson(data) && data.rntrc.matches('([0-9]{8})?') && refersTo('vehicleId', 'vehicles');
       }
     }
 
@@ -351,7 +370,7 @@ service cloud.firestore {
       allow update: if canUpdate(['manager'], ['bankInfo', 'pixKey']) && isValidAccount(request.resource.data);
 
       function isValidAccount(data) {
-        return isText(data.bankInfo) && isOptionalMap(data.pixKey)
+        return isText(data.bankInfo) && isOptionalPixKey(data.pixKey)
           && isLiveRecord(getAfter(getPath('aggregates', id)).data);
       }
     }
@@ -401,7 +420,9 @@ service cloud.firestore {
       }
 
       function isValidEntry(data) {
-        return isName(data.partyName) && isText(data.description) && isName(data.category)
+        return isName(data.partyName) && isText(data.description)
+          && data.category in ['freight', 'aggregate', 'fuel', 'maintenance', 'tolls', 'payroll', 'taxes',
+            'insurance', 'rent', 'other']
           && isCents(data.amountCents) && isDate(data.dueDate) && isText(data.reference)
           && refersTo('customerId', 'customers') && refersTo('aggregateId', 'aggregates')
           && refersTo('loadId', 'loads') && refersTo('tripId', 'trips') && refersTo('vehicleId', 'vehicles');
@@ -440,7 +461,7 @@ service cloud.firestore {
           && before.amountCents > before.paidCents
           && after.amountCents == before.paidCents
           && after.writtenOffCents == before.writtenOffCents + before.amountCents - before.paidCents
-          && isNote(after.writeOffReason) && after.writeOffReason != '';
+          && isRequiredNote(after.writeOffReason);
       }
 
       // The source of an automatic entry decides its amount, party and links.
@@ -448,6 +469,7 @@ service cloud.firestore {
         return changesOnly(before.source == 'manual'
             ? getEntryFields().concat(['status', 'reminderAt'])
             : ['description', 'dueDate', 'category', 'reminderAt'])
+          && (after.amountCents == before.amountCents || (after.amountCents > 0 && after.amountCents >= after.paidCents))
           && (after.reminderAt == null || isName(after.reminderAt))
           && isValidEntry(after);
       }
@@ -474,14 +496,15 @@ service cloud.firestore {
         return id == data.reversedPaymentId + '-reversal'
           && reversed.entryId == data.entryId
           && reversed.amountCents > 0
-          && data.amountCents == -reversed.amountCents;
+          && data.amountCents == -reversed.amountCents
+          && data.paymentDate == reversed.paymentDate;
       }
     }
 
     match /collectionNotes/{id} {
       allow read: if canRead(['manager']);
       allow create: if canCreate(['manager'], id, ['entryId', 'customerId', 'text'])
-        && isNote(request.resource.data.text)
+        && isRequiredNote(request.resource.data.text)
         && refersTo('entryId', 'financeEntries')
         && refersTo('customerId', 'customers');
     }
@@ -508,10 +531,12 @@ service cloud.firestore {
         return data.plate.matches('[A-Z]{3}[0-9][A-Z0-9][0-9]{2}')
           && data.plateKey == toMercosulPlate(data.plate)
           && getAfter(getPath('plateReservations', data.companyId + '_' + data.plateKey)).data.vehicleId == id
-          && isName(data.model) && data.owned is bool && isName(data.kind) && isName(data.bodyType)
+          && isName(data.model) && data.owned is bool
+          && data.kind in ['truck', 'lightTruck', 'tractor', 'van', 'utility', 'trailer']
+          && data.bodyType in ['none', 'open', 'closed', 'bulk', 'container', 'curtain']
           && (data.capacityKg == null || isQuantity(data.capacityKg))
           && (data.tareKg == null || isQuantity(data.tareKg))
-          && (data.axleCount == null || isCount(data.axleCount))
+          && (data.axleCount == null || (data.axleCount is int && data.axleCount >= 1 && data.axleCount <= 12))
           && isText(data.licenseState) && isCount(data.odometerKm)
           && data.odometerReadings is list && data.odometerReadings.size() <= 30 && data.archived is bool;
       }
@@ -542,10 +567,11 @@ service cloud.firestore {
       function getPlanFields() { return ['type', 'everyKm', 'everyDays', 'lastKm', 'lastDate']; }
 
       function isValidPlan(data) {
-        return isName(data.type) && isCount(data.lastKm) && isDate(data.lastDate)
+        return data.type in ['oilChange', 'tyres', 'brakes', 'inspection', 'tachograph', 'repair', 'refuelling', 'other']
+          && isCount(data.lastKm) && isDate(data.lastDate)
           && (data.everyKm != null || data.everyDays != null)
-          && (data.everyKm == null || isCount(data.everyKm))
-          && (data.everyDays == null || isCount(data.everyDays));
+          && (data.everyKm == null || (isCount(data.everyKm) && data.everyKm > 0))
+          && (data.everyDays == null || (isDayCount(data.everyDays) && data.everyDays > 0));
       }
     }
 

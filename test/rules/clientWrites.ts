@@ -15,6 +15,15 @@ export function buildMetadata(company: TestCompany, id: string) {
   return { id, companyId: company.id, createdAt: new Date().toISOString() };
 }
 
+/** `writes` with `fields` merged into the write to `collection`. */
+export function overrideFields(writes: RawWrite[], collection: string, fields: object): RawWrite[] {
+  return writes.map(([mode, path, data]) => [
+    mode,
+    path,
+    path.startsWith(`${collection}/`) ? { ...data, ...fields } : data,
+  ]);
+}
+
 function buildCreate(company, name, overrides = {}): RawWrite {
   const record = buildRecord(name, company.id, overrides);
   return ['set', `${name}/${record.id}`, record];
@@ -30,7 +39,7 @@ async function buildNumberedCreate(company, name, overrides = {}): Promise<RawWr
 }
 
 async function buildVehicleCreate(company): Promise<RawWrite[]> {
-  const plate = `ABC1D${String(plateCount++).padStart(2, '0')}`;
+  const plate = `ABC${Math.floor(plateCount / 100)}D${String(plateCount++ % 100).padStart(2, '0')}`;
   const vehicleId = randomUUID();
   const id = `${company.id}_${plate}`;
   return [

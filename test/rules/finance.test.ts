@@ -102,6 +102,7 @@ test.each([
   ['negates its payment', true, {}, {}],
   ['has an id that would let it be repeated', false, { id: randomUUID() }, {}],
   ['negates part of its payment', false, { amountCents: -10_000 }, { paidCents: 30_000, status: 'partial' }],
+  ['has another date than its payment', false, { paymentDate: getRelativeDate(-1) }, {}],
   ['names no payment', false, { reversedPaymentId: null }, {}],
 ])('a reversal that %s is allowed: %s', async (_, expected, paymentChanges, entryChanges) => {
   const { entry, payment } = await addPartialEntry();
@@ -119,6 +120,18 @@ test.each([
   ['a write-off of the balance', true, WRITE_OFF],
   ['a write-off without a reason', false, { ...WRITE_OFF, writeOffReason: '' }],
   ['a write-off that understates its amount', false, { ...WRITE_OFF, writtenOffCents: 1 }],
+  [
+    'a write-off with a reason of 2,000 characters',
+    true,
+    { ...WRITE_OFF, writeOffReason: 'a'.repeat(2_000) },
+  ],
+  [
+    'a write-off with a reason of 2,001 characters',
+    false,
+    { ...WRITE_OFF, writeOffReason: 'a'.repeat(2_001) },
+  ],
+  ['an amount equal to what was paid', true, { amountCents: 40_000, status: 'paid' }],
+  ['an amount below what was paid', false, { amountCents: 39_999, status: 'paid' }],
   ['a change of the status alone', false, { status: 'paid' }],
   ['a change of paidCents alone', false, { paidCents: 50_000 }],
   ['a cancellation', false, { status: 'cancelled' }],
@@ -131,6 +144,7 @@ test.each([
   ['manual', { status: 'cancelled' }, true],
   ['settlement', { status: 'cancelled' }, false],
   ['manual', { amountCents: 1 }, true],
+  ['manual', { amountCents: 0, status: 'paid' }, false],
   ['load', { amountCents: 1 }, false],
   ['load', { dueDate: '2030-01-01' }, true],
 ])('on an unpaid %s entry, the change %j is allowed: %s', async (source, changes, expected) => {

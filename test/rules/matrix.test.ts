@@ -5,7 +5,8 @@ import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'fireb
 
 import { adminFirestore } from '../../dev/admin';
 import { TestCompany } from '../support/testCompany';
-import { buildMetadata, CLIENT_CREATES, CLIENT_UPDATES } from './clientWrites';
+import { buildMetadata, CLIENT_CREATES, CLIENT_UPDATES, overrideFields } from './clientWrites';
+import { listFunctionCollections } from './listFunctionCollections';
 import { commitAs, connectAs, isAllowed } from './rulesSupport';
 
 let company: TestCompany;
@@ -50,9 +51,28 @@ async function addBareDocument(name: string): Promise<string> {
   return `${name}/${id}`;
 }
 
-describe.each(COLLECTION_NAMES)('%s', (name) => {
-  const readers = [...PERMISSIONS[name].read].sort();
-  const writers = [...PERMISSIONS[name].write].sort();
+const SERVER_ONLY_COLLECTIONS = [
+  'fiscalCertificates',
+  'invitationAttempts',
+  'invitationCodes',
+  'mailDeliveries',
+  'mailQuotas',
+];
+
+const ALL_COLLECTIONS = [...COLLECTION_NAMES, ...SERVER_ONLY_COLLECTIONS];
+
+test('every collection that the functions name is tested here', () => {
+  expect(listFunctionCollections().filter((name) => !COLLECTION_NAMES.includes(name))).toEqual(
+    SERVER_ONLY_COLLECTIONS,
+  );
+});
+
+describe.each(ALL_COLLECTIONS)('%s', (name) => {
+  const { read, write } = SERVER_ONLY_COLLECTIONS.includes(name)
+    ? { read: [], write: [] }
+    : PERMISSIONS[name];
+  const readers = [...read].sort();
+  const writers = [...write].sort();
 
   test('get is allowed to exactly the reading roles of the company', async () => {
     const path = await addBareDocument(name);
@@ -125,11 +145,7 @@ describe.each([
   test.each([...metadataCases, ...SERVER_ONLY_VALUES])(
     'of %s with %j is denied',
     async (name, forgedFields) => {
-      const writes = (await builders[name](company)).map(([mode, path, data]) => [
-        mode,
-        path,
-        path.startsWith(`${name}/`) ? { ...data, ...forgedFields } : data,
-      ]);
+      const writes = overrideFields(await builders[name](company), name, forgedFields);
       expect(await isAllowed(commitAs(company.manager, ...writes))).toBe(false);
     },
   );

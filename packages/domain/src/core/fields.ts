@@ -30,10 +30,10 @@ export const requiredNoteSchema = noteSchema.min(1, REQUIRED);
 
 export const localeSchema = z.enum(LOCALES);
 
-export const quantitySchema = nonNegativeNumberSchema.max(LIMITS.quantity, 'common.numberTooLarge');
+export const quantitySchema = nonNegativeNumberSchema.max(LIMITS.quantity, 'common.quantityTooLarge');
 export const countSchema = quantitySchema.int('common.notAnInteger');
 export const percentSchema = nonNegativeNumberSchema.max(100, 'common.percentTooLarge');
-export const dayCountSchema = countSchema.max(3650, 'common.numberTooLarge');
+export const dayCountSchema = countSchema.max(LIMITS.dayCount, 'common.tooManyDays');
 export const centsSchema = nonNegativeNumberSchema
   .max(LIMITS.amountCents, 'common.amountTooLarge')
   .int('common.tooManyDecimals');

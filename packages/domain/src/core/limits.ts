@@ -10,5 +10,6 @@ export const LIMITS = {
   importedFileBytes: 5_000_000,
   amountCents: 100_000_000_000,
   quantity: 100_000_000,
+  dayCount: 3_650,
   emailsPerCompanyPerDay: 500,
 } as const;
