@@ -75,6 +75,7 @@ export function captureScreens(
   title: string,
   login: Role | 'emptyCompany' | 'signedOut',
   run: (context: CaptureContext) => Promise<void>,
+  { minimumTargetSize }: { minimumTargetSize?: number } = {},
 ): void {
   for (const { name: variantName, colorScheme, locale, width, height, fontScale } of VARIANTS) {
     test.describe(variantName, () => {
@@ -91,7 +92,7 @@ export function captureScreens(
         async function captureNow(name: string): Promise<void> {
           await page.screenshot({ path: `output/screenshots/${variantName}/${name}.png` });
           const problems = [
-            ...(await findAccessibilityProblems(page)),
+            ...(await findAccessibilityProblems(page, minimumTargetSize)),
             ...(await findLayoutProblems(page, texts)),
           ];
           expect.soft(problems, `problems of ${name}`).toEqual([]);

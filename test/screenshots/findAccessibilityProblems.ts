@@ -15,7 +15,10 @@ const AXE_RULES = [
 ];
 
 /** Unlabelled controls, low contrast and small touch targets on the visible screen. */
-export async function findAccessibilityProblems(page: Page): Promise<string[]> {
+export async function findAccessibilityProblems(
+  page: Page,
+  minimumTargetSize: number = touchTargets.standard,
+): Promise<string[]> {
   if (!(await page.evaluate('window.axe !== undefined'))) await page.evaluate(axe.source);
 
   return page.evaluate(
@@ -41,6 +44,6 @@ export async function findAccessibilityProblems(page: Page): Promise<string[]> {
         });
       return [...axeProblems, ...smallTargets];
     },
-    { rules: AXE_RULES, minimumSize: touchTargets.standard },
+    { rules: AXE_RULES, minimumSize: minimumTargetSize },
   );
 }

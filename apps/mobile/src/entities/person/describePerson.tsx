@@ -10,7 +10,7 @@ export type PersonCollection = 'aggregates' | 'drivers';
 export function describePerson({ name, taxId, phone }: Person): RowProps {
   return {
     title: name,
-    subtitle: [formatTaxId(taxId), phone].filter(Boolean).join(' · '),
+    subtitle: [formatTaxId(taxId), phone].filter(Boolean).join('\n'),
     leading: <Avatar name={name} />,
   };
 }

@@ -74,10 +74,9 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactNode {
             {
               label: t('conferences.outbox.discard'),
               variant: 'danger',
-              isGloved: true,
               onPress: discard.run,
             },
-            { label: t('common.actions.retry'), variant: 'secondary', isGloved: true, onPress: retry.run },
+            { label: t('common.actions.retry'), variant: 'secondary', onPress: retry.run },
           ]}
         />
       )}

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { useRequiredContext } from '../services/useRequiredContext';
-import { ButtonRow, MAX_FONT_SCALE, Sheet, Text, useKeyboardInset } from '../ui';
+import { ButtonRow, GlovedContext, MAX_FONT_SCALE, Sheet, Text, useKeyboardInset } from '../ui';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTIONABLE_MESSAGE_DURATION_MS = 10_000;
@@ -68,28 +68,31 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
     <FeedbackContext value={feedback}>
       {children}
       {request && (
-        <Sheet
-          title={request.title}
-          onDismiss={() => answer(false)}
-          footer={
-            <ButtonRow
-              buttons={[
-                {
-                  label: request.cancelLabel ?? t('common.actions.back'),
-                  variant: 'secondary',
-                  onPress: () => answer(false),
-                },
-                {
-                  label: request.confirmLabel,
-                  variant: request.isDestructive ? 'danger' : 'primary',
-                  onPress: () => answer(true),
-                },
-              ]}
-            />
-          }
-        >
-          <Text color="muted">{request.message}</Text>
-        </Sheet>
+        // The screen that asks may be one that is used with gloves.
+        <GlovedContext value>
+          <Sheet
+            title={request.title}
+            onDismiss={() => answer(false)}
+            footer={
+              <ButtonRow
+                buttons={[
+                  {
+                    label: request.cancelLabel ?? t('common.actions.back'),
+                    variant: 'secondary',
+                    onPress: () => answer(false),
+                  },
+                  {
+                    label: request.confirmLabel,
+                    variant: request.isDestructive ? 'danger' : 'primary',
+                    onPress: () => answer(true),
+                  },
+                ]}
+              />
+            }
+          >
+            <Text color="muted">{request.message}</Text>
+          </Sheet>
+        </GlovedContext>
       )}
       {message && <MessageSnackbar message={message} onDismiss={() => setMessage(null)} />}
     </FeedbackContext>

@@ -4,7 +4,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { defineStyles, usePalette } from '../theme';
-import { MAX_FONT_SCALE, Text } from '../ui';
+import { MAX_FONT_SCALE, Text, useGlovedTargetStyle } from '../ui';
 import { FieldFrame, type FieldFrameProps, useFieldStyles } from './FieldFrame';
 import { useFocusNextField } from './FieldOrder';
 import type { FieldProps } from './useZodForm';
@@ -35,6 +35,7 @@ export function Input({
 }: InputProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
+  const glovedStyle = useGlovedTargetStyle();
   const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
   const focusNextField = useFocusNextField(inputRef);
@@ -75,6 +76,7 @@ export function Input({
           }}
           style={[
             styles.input,
+            glovedStyle,
             props.multiline && styles.multiline,
             unit !== undefined && styles.beforeUnit,
             isLongNumber && styles.longNumber,

@@ -1,5 +1,4 @@
 import { DomainError } from '@eixo/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import {
   type Control,
@@ -13,6 +12,7 @@ import type * as z from 'zod';
 
 import { type InlineAction, useInlineAction } from '../feedback';
 import { goBack } from '../navigation';
+import { createResolver } from './createResolver';
 
 export type Form<Values extends FieldValues> = UseFormReturn<Values>;
 
@@ -33,7 +33,7 @@ export function useZodForm<Values extends FieldValues>(
   initialValues: NoInfer<Draft<Values>>,
 ): Form<Values> {
   return useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
 }

@@ -8,6 +8,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Inline } from './layout';
 import { MAX_FONT_SCALE } from './Text';
+import { useGlovedTargetStyle } from './touchTarget';
 
 interface SearchFieldProps {
   value: string;
@@ -19,6 +20,7 @@ interface SearchFieldProps {
 export function SearchField({ value, onChange, placeholder, autoFocus }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const glovedStyle = useGlovedTargetStyle();
   return (
     <Inline style={styles.field}>
       <Icon name="search-outline" size={18} color="muted" />
@@ -33,7 +35,7 @@ export function SearchField({ value, onChange, placeholder, autoFocus }: SearchF
         autoCapitalize="none"
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.input}
+        style={[styles.input, glovedStyle]}
       />
       {value !== '' && (
         <IconButton

@@ -1,5 +1,5 @@
 import { radii, spacing } from '@eixo/design-tokens';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -10,6 +10,7 @@ import { IconButton } from './Button';
 import { FieldScrollView, useKeyboardInset } from './keyboard';
 import { Column, Inline } from './layout';
 import { Text } from './Text';
+import { GlovedContext } from './touchTarget';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -30,37 +31,41 @@ export function Sheet({ title, onDismiss, header, footer, isList, children }: Sh
   // KeyboardAvoidingView measures its position within its parent, so it adds no padding inside a modal.
   const keyboardInset = useKeyboardInset();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
+  // A portal's content does not inherit context.
+  const isGloved = use(GlovedContext);
   useEffect(() => () => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.actions.close')}
-        style={styles.modal}
-        contentContainerStyle={[styles.container, isList && styles.fullHeight]}
-      >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.sheet, isList && styles.fill, { maxHeight, paddingBottom: keyboardInset }]}
+      <GlovedContext value={isGloved}>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t('common.actions.close')}
+          style={styles.modal}
+          contentContainerStyle={[styles.container, isList && styles.fullHeight]}
         >
-          <Inline align="flex-start" style={styles.titleRow}>
-            <Text role="heading" variant="title" fill style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
-          </Inline>
-          {header && <Column style={styles.header}>{header}</Column>}
-          {isList ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
-          )}
-          <Column style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</Column>
-        </View>
-      </Modal>
+          <View
+            role="dialog"
+            aria-label={title}
+            style={[styles.sheet, isList && styles.fill, { maxHeight, paddingBottom: keyboardInset }]}
+          >
+            <Inline align="flex-start" style={styles.titleRow}>
+              <Text role="heading" variant="title" fill style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
+            </Inline>
+            {header && <Column style={styles.header}>{header}</Column>}
+            {isList ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
+            )}
+            <Column style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</Column>
+          </View>
+        </Modal>
+      </GlovedContext>
     </Portal>
   );
 }

@@ -16,5 +16,6 @@ export * from './Sheet';
 export * from './states';
 export * from './Text';
 export * from './Touchable';
+export * from './touchTarget';
 export * from './Wordmark';
 export * from './memoizeRow';

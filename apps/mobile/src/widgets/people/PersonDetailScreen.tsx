@@ -14,7 +14,6 @@ import {
   Button,
   Card,
   DetailHeader,
-  type MenuAction,
   QueryView,
   RowGroup,
   Section,
@@ -28,7 +27,6 @@ const TRIP_COLUMNS = { aggregates: 'aggregate_id', drivers: 'driver_id' } as con
 interface PersonDetailScreenProps extends PropsWithChildren {
   collection: PersonCollection;
   person: Person;
-  extraAction?: MenuAction | false;
 }
 
 /** An aggregate or driver with their recent trips. `children` go between the two. */
