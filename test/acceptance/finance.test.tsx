@@ -110,3 +110,23 @@ test('a reminder goes to the share sheet with the Pix code for the overdue total
   await waitFor(() => expect(documents.sharedTexts).toHaveLength(1));
   expect(documents.sharedTexts[0]).toMatch(/Total: R\$\s2,000\.00.*000201.*54072000\.00/s);
 });
+
+test('a receivable entered as a load’s freight takes its customer and charge, and bills it', async () => {
+  const company = await TestCompany.create();
+  const { id: customerId } = await company.add('customers');
+  const load = await company.add('loads', { customerId });
+  await company.add('loadCharges', { id: load.id, amountCents: 307_000 });
+  await renderApp(company.manager, '/finance/new');
+  await pressButton(/^Load/);
+  await pressButton(/L-0900/);
+  await screen.findByText('This load’s freight of R$ 3,070.00 is not billed yet.');
+  await pressButton(/^What it bills/);
+  await pressButton(/The load’s freight/);
+
+  await pressButton('Save entry');
+
+  await screen.findByText('Entry saved');
+  const entries = await company.list('financeEntries');
+  expect(entries).toMatchObject([{ source: 'load', customerId, amountCents: 307_000 }]);
+  expect((await company.read('loadCharges', load.id)).receivableId).toBe(entries[0].id);
+});

@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { sumAmountCents } from '@eixo/domain';
+import {
+  LIMITS,
+  MAX_DEDUCTION_COUNT,
+  MAX_ENTRIES_PER_REQUEST,
+  MAX_INSTALMENT_COUNT,
+  sumAmountCents,
+  toEntryInput,
+} from '@eixo/domain';
 
+import { buildRecord } from '../../dev/seed/recordBuilders';
+import { writeRecords } from '../../dev/seed/writeRecords';
 import { callFunctionAs } from '../support/callFunctionAs';
 import { getRelativeDate, TestCompany } from '../support/testCompany';
 
@@ -25,8 +34,21 @@ function buildTransfer(entries: { id: string }[], amountCents: number) {
   };
 }
 
-const addEntries = (count: number) =>
-  Promise.all(Array.from({ length: count }, () => company.add('financeEntries', { customerId: 'customer' })));
+async function addEntries(length: number) {
+  const financeEntries = Array.from({ length }, () =>
+    buildRecord('financeEntries', company.id, { customerId: 'customer' }),
+  );
+  await writeRecords({ financeEntries });
+  return financeEntries;
+}
+
+async function buildManualBilling(instalmentCount = 1) {
+  const { id: customerId } = await company.add('customers');
+  const { id: loadId } = await company.add('loads', { customerId });
+  await company.add('loadCharges', { id: loadId });
+  const input = toEntryInput(buildRecord('financeEntries', company.id, { customerId, loadId }));
+  return { entryId: randomUUID(), newEntry: { ...input, instalmentCount } };
+}
 
 async function buildSettlement(tripOverrides = {}) {
   const trip = await company.add('trips', {
@@ -127,6 +149,43 @@ describe('payAggregate', () => {
   });
 });
 
+test('billing a load by hand while a colleague presses "Bill now" creates one receivable', async () => {
+  const request = await buildManualBilling();
+  await Promise.allSettled([
+    callAsManager('billLoadManually', request),
+    callAsManager('billLoad', { loadId: request.newEntry.loadId, receivableId: randomUUID() }),
+  ]);
+  expect(await company.list('financeEntries')).toMatchObject([{ source: 'load' }]);
+});
+
+test.each([
+  ['billLoadManually', MAX_INSTALMENT_COUNT, 'finance.tooManyInstalments', buildManualBilling],
+  [
+    'recordTransfer',
+    MAX_ENTRIES_PER_REQUEST,
+    'finance.tooManyEntries',
+    async (entryCount) => buildTransfer(await addEntries(entryCount), entryCount * 100_000),
+  ],
+  [
+    'payAggregate',
+    MAX_DEDUCTION_COUNT,
+    'finance.tooManyDeductions',
+    async (length) => ({
+      ...(await buildSettlement()),
+      deductions: Array.from({ length }, () => ({ description: 'Diesel', amountCents: 1 })),
+    }),
+  ],
+  [
+    'payAggregate',
+    LIMITS.amountCents,
+    'common.amountTooLarge',
+    async (agreedFreightCents) => ({ ...(await buildSettlement()), agreedFreightCents }),
+  ],
+])('%s accepts %d and refuses one more with %s', async (name, limit, code, buildRequest) => {
+  await callAsManager(name, await buildRequest(limit));
+  await expect(callAsManager(name, await buildRequest(limit + 1))).rejects.toMatchObject({ code });
+});
+
 describe('cancelAutomaticEntry', () => {
   test.each([
     ['load', 'loadId', 'loadCharges', 'receivableId'],
@@ -156,6 +215,7 @@ test('cancelSettlement reopens a trip that was settled with a zero balance', asy
 
 describe.each([
   ['recordTransfer', async () => buildTransfer(await addEntries(1), 100)],
+  ['billLoadManually', () => buildManualBilling()],
   ['payAggregate', buildSettlement],
   ['cancelSettlement', buildSettlement],
   ['cancelAutomaticEntry', async () => ({ entryId: (await addEntries(1))[0].id })],

@@ -32,6 +32,38 @@ captureScreens('finance lists and entries', 'manager', async ({ app, demo, texts
   await capture('entry-form');
 });
 
+captureScreens('finance links and history', 'manager', async ({ app, demo, texts, capture }) => {
+  const { common, finance } = texts;
+  const { financeEntries } = demo.records;
+  const paidEntry = financeEntries.findLast(({ status, source }) => status === 'paid' && source === 'load');
+  await capture('finance-cancelled', '/finance?filter=cancelled');
+  await capture('entry-paid', `/finance/${paidEntry.id}`);
+  await app.press(new RegExp(`^${finance.history.reverse} `));
+  await capture('entry-reversal');
+  await app.press(common.actions.cancel);
+  await capture('entry-edit-automatic', `/finance/${paidEntry.id}/edit`);
+
+  await app.open(`/finance/${demo.examples.entries.partial.id}`);
+  await app.press(finance.payment.title);
+  await app.fill(finance.fields.amount, '999999');
+  await app.press(finance.payment.markPaid);
+  await app.expectText(finance.overpayment.title);
+  await capture('entry-overpayment');
+});
+
+captureScreens('finance load billing', 'manager', async ({ app, texts: { finance }, capture }) => {
+  await app.open('/finance/new');
+  await app.press(new RegExp(`^${finance.fields.load}`));
+  await app.page.getByRole('button', { name: /L-\d+/ }).first().click();
+  await app.press(finance.form.save);
+  await app
+    .findText(finance.loadPurposes.label)
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('entry-form-load');
+  await app.press(new RegExp(`^${finance.loadPurposes.label}`));
+  await capture('entry-load-purpose');
+});
+
 captureScreens('finance collection', 'manager', async ({ app, demo, texts, capture }) => {
   const { common, finance } = texts;
   await capture('collection', '/finance/collection');

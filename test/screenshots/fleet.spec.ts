@@ -12,6 +12,8 @@ captureScreens('fleet', 'fleet', async ({ app, demo, texts, capture }) => {
   await app.press(fleet.plan.add);
   await capture('plan-sheet');
   await app.press(common.actions.close);
+  await app.findText(fleet.service.history).evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await capture('vehicle-plans');
   await app.findText(fleet.detail.totalCost).scrollIntoViewIfNeeded();
   await capture('vehicle-history');
 

@@ -1,3 +1,4 @@
+export { billLoadManually } from './billLoadManually';
 export { cancelAutomaticEntry, cancelSettlement } from './cancellations';
 export { payAggregate } from './payAggregate';
 export { recordTransfer } from './recordTransfer';

@@ -2,6 +2,7 @@ export * from './cancellation';
 export * from './collection';
 export * from './entries';
 export * from './loadReceivables';
+export * from './manualBilling';
 export * from './payments';
 export * from './pix';
 export * from './saveEntry';

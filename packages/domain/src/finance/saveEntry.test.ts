@@ -25,6 +25,7 @@ const INPUT: EntryInput = {
   dueDate: '2027-01-31',
   instalmentCount: 3,
   loadId: null,
+  loadPurpose: null,
   tripId: null,
   vehicleId: null,
 };
@@ -76,9 +77,25 @@ test.each([
   [{ partyName: ' ' }, ['partyName']],
   [{ amountCents: 2 }, ['instalmentCount']],
   [{ amountCents: 0 }, ['amountCents']],
+  [{ amountCents: LIMITS.amountCents + 1 }, ['amountCents']],
+  [{ instalmentCount: MAX_INSTALMENT_COUNT + 1 }, ['instalmentCount']],
+  [{ description: 'a'.repeat(LIMITS.nameLength + 1) }, ['description']],
+  [{ kind: 'receivable', loadId: 'load' }, ['loadPurpose']],
 ])('the input %j has errors at %j', (changes, expected) => {
   const { issues } = entryInputSchema.safeParse({ ...INPUT, ...changes }).error;
   expect(issues.map(({ path }) => path[0])).toEqual(expected);
+});
+
+test('an input at every limit is saved', async () => {
+  const store = new MemoryStore();
+  const input = entryInputSchema.parse({
+    ...INPUT,
+    amountCents: LIMITS.amountCents,
+    instalmentCount: MAX_INSTALMENT_COUNT,
+    description: 'a'.repeat(LIMITS.nameLength),
+  });
+  await store.runTransaction((transaction) => createManualEntries(transaction, 'entry', input));
+  expect(sumAmountCents(store.list('financeEntries'))).toBe(LIMITS.amountCents);
 });
 
 test('lowering the amount to what was paid closes the entry', async () => {

@@ -16,8 +16,14 @@ import { type FinanceEntry, financeEntrySchema } from './schemas';
 
 export const MAX_INSTALMENT_COUNT = 60;
 export const PARTY_KINDS = ['customer', 'aggregate', 'other'] as const;
+/** A load has one billing of its `freight`, and any number of `extra` charges. */
+export const LOAD_PURPOSES = ['freight', 'extra'] as const;
 
 const PARTY_FIELDS = { customer: 'customerId', aggregate: 'aggregateId', other: 'partyName' } as const;
+
+export function isLoadReceivable({ kind, loadId }: Pick<FinanceEntry, 'kind' | 'loadId'>): boolean {
+  return kind === 'receivable' && loadId !== null;
+}
 
 export const entryInputSchema = financeEntrySchema
   .pick({
@@ -35,6 +41,8 @@ export const entryInputSchema = financeEntrySchema
     /** Decides which of `customerId`, `aggregateId` and `partyName` is used. */
     partyKind: z.enum(PARTY_KINDS),
     partyName: shortTextSchema,
+    /** Required of a receivable with a `loadId`, and ignored otherwise. */
+    loadPurpose: z.enum(LOAD_PURPOSES).nullable(),
     amountCents: positiveCentsSchema,
     instalmentCount: countSchema
       .min(1, 'common.notPositive')
@@ -45,8 +53,10 @@ export const entryInputSchema = financeEntrySchema
       const partyField = PARTY_FIELDS[input.partyKind];
       if (!input[partyField])
         context.addIssue({ code: 'custom', path: [partyField], message: 'common.required' });
+      if (isLoadReceivable(input) && !input.loadPurpose)
+        context.addIssue({ code: 'custom', path: ['loadPurpose'], message: 'common.required' });
     },
-    // Reports the missing party together with the other fields' errors.
+    // Reports these together with the other fields' errors.
     { when: () => true },
   )
   .refine((input) => input.amountCents === 0 || input.amountCents >= input.instalmentCount, {
@@ -74,7 +84,8 @@ export function splitIntoInstalments({
 
 export function toEntryInput(entry: FinanceEntry): EntryInput {
   const partyKind = entry.customerId ? 'customer' : entry.aggregateId ? 'aggregate' : 'other';
-  return { ...entry, partyKind, instalmentCount: 1 };
+  const loadPurpose = entry.source === 'load' ? 'freight' : 'extra';
+  return { ...entry, partyKind, instalmentCount: 1, loadPurpose: entry.loadId ? loadPurpose : null };
 }
 
 async function resolveParty(
@@ -104,7 +115,9 @@ async function resolveReference(
   return vehicleId ? (await transaction.get('vehicles', vehicleId)).plate : '';
 }
 
-type ManualEntryFields = Omit<EntryInput, 'partyKind' | 'instalmentCount'> & { reference: string };
+type ManualEntryFields = Omit<EntryInput, 'partyKind' | 'instalmentCount' | 'loadPurpose'> & {
+  reference: string;
+};
 
 async function resolveManualFields(
   transaction: RecordTransaction,
@@ -134,25 +147,23 @@ function describeInstalment(description: string, index: number, instalmentCount:
   return `${index + 1}/${instalmentCount} ${description}`.slice(0, LIMITS.nameLength).trim();
 }
 
-/** Creates one entry per instalment. The first has `id`. */
+/** Creates one entry per instalment, and returns their ids. The first has `id`. */
 export async function createManualEntries(
   transaction: RecordTransaction,
   id: string,
   input: EntryInput,
-): Promise<void> {
-  const fields = await resolveManualFields(transaction, input);
-  await Promise.all(
-    splitIntoInstalments(input).map((instalment, index) =>
-      transaction.createOnce(
-        'financeEntries',
-        index === 0 ? id : `${id}-${index + 1}`,
-        buildEntryFields({
-          ...fields,
-          ...instalment,
-          description: describeInstalment(input.description, index, input.instalmentCount),
-        }),
-      ),
-    ),
+): Promise<string[]> {
+  const sharedFields = await resolveManualFields(transaction, input);
+  return Promise.all(
+    splitIntoInstalments(input).map(async (instalment, index) => {
+      const entryId = index === 0 ? id : `${id}-${index + 1}`;
+      const description = describeInstalment(input.description, index, input.instalmentCount);
+      const fields = { ...sharedFields, ...instalment, description };
+      if (!(await transaction.isReplay('financeEntries', entryId, fields))) {
+        await transaction.create('financeEntries', entryId, buildEntryFields(fields));
+      }
+      return entryId;
+    }),
   );
 }
 

@@ -60,15 +60,24 @@ interface OdometerUpdate extends OdometerInput {
   date: CalendarDate;
   /** Allows a lower reading. The rules accept one only from a manager. */
   isCorrection: boolean;
+  /** The vehicle's plans, which a client transaction cannot query. */
+  planIds?: readonly string[];
 }
 
 export async function updateOdometer(
   transaction: RecordTransaction,
-  { vehicleId, odometerKm, date, isCorrection }: OdometerUpdate,
+  { vehicleId, odometerKm, date, isCorrection, planIds = [] }: OdometerUpdate,
 ): Promise<void> {
   const vehicle = await transaction.get('vehicles', vehicleId);
   if (odometerKm < vehicle.odometerKm && !isCorrection) throw new DomainError('fleet.odometerDecrease');
   await transaction.update('vehicles', vehicleId, setOdometer(vehicle, odometerKm, date));
+  if (!isCorrection) return;
+
+  // A plan that a service reset to the mistaken reading would otherwise not come due until that reading.
+  for (const plan of await Promise.all(planIds.map((id) => transaction.find('maintenancePlans', id)))) {
+    if (plan && plan.lastKm > odometerKm)
+      await transaction.update('maintenancePlans', plan.id, { lastKm: odometerKm });
+  }
 }
 
 /** Nobody reads a trailer's odometer when its trip closes, so each of `trailerIds` advances by `distanceKm`. */

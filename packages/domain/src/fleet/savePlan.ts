@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import type { CalendarDate } from '../core';
 import { getChangedFields, type RecordTransaction } from '../records';
 import { type MaintenancePlan, maintenancePlanSchema, SERVICE_TYPES } from './schemas';
 
@@ -12,6 +13,13 @@ export const planInputSchema = maintenancePlanSchema
     error: 'fleet.intervalRequired',
   });
 export type PlanInput = z.infer<typeof planInputSchema>;
+
+/** The form's schema for a vehicle that reads `odometerKm`. */
+export function createPlanInputSchema(odometerKm: number, today: CalendarDate): typeof planInputSchema {
+  return planInputSchema
+    .refine(({ lastKm }) => lastKm <= odometerKm, { path: ['lastKm'], error: 'fleet.lastKmAboveOdometer' })
+    .refine(({ lastDate }) => lastDate <= today, { path: ['lastDate'], error: 'fleet.futureDate' });
+}
 
 export async function createMaintenancePlan(
   transaction: RecordTransaction,

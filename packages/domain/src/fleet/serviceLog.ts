@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { calendarDateSchema, centsSchema, DomainError, idSchema } from '../core';
+import { type CalendarDate, calendarDateSchema, centsSchema, DomainError, idSchema } from '../core';
 import { applyPayment, buildEntryFields } from '../finance';
 import { hasChangedFields, type RecordFields, type RecordTransaction } from '../records';
 import { advancePlanBaseline } from './maintenance';
@@ -29,6 +29,14 @@ export const serviceInputSchema = serviceRecordSchema
     error: 'common.notPositive',
   });
 export type ServiceInput = z.infer<typeof serviceInputSchema>;
+
+/** The form's schema. A future date must not reach the outbox, where the server's refusal would come later. */
+export function createServiceInputSchema(today: CalendarDate): typeof serviceInputSchema {
+  return serviceInputSchema.refine(({ date }) => date <= today, {
+    path: ['date'],
+    error: 'fleet.futureDate',
+  });
+}
 
 export const logServiceRequestSchema = serviceInputSchema.safeExtend({ id: idSchema, vehicleId: idSchema });
 export type LogServiceRequest = z.infer<typeof logServiceRequestSchema>;

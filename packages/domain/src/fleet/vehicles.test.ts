@@ -1,6 +1,13 @@
 import { buildVehicleInput } from '../../../../test/support/fleetInputs';
 import { MemoryStore } from '../../../../test/support/memoryStore';
-import { createVehicle, findContradictingReading, updateOdometer, updateVehicle } from '.';
+import {
+  addTrailerDistance,
+  createVehicle,
+  findContradictingReading,
+  getPlanStatus,
+  updateOdometer,
+  updateVehicle,
+} from '.';
 
 let store: MemoryStore;
 
@@ -65,4 +72,30 @@ test.each([
   ['2026-12-20', undefined],
 ])('a reading of 49,000 km on %s is contradicted by %j', (date, expected) => {
   expect(findContradictingReading(store.read('vehicles', 'first'), 49_000, date)).toEqual(expected);
+});
+
+test('a correction lowers the last km of only the plans that are above it', async () => {
+  const planIds = [510_000, 40_000].map(
+    (lastKm) => store.add('maintenancePlans', { vehicleId: 'first', lastKm }).id,
+  );
+  await saveReading(510_000, '2027-01-02');
+  await store.runTransaction((transaction) =>
+    updateOdometer(transaction, {
+      vehicleId: 'first',
+      odometerKm: 51_000,
+      date: '2027-01-03',
+      isCorrection: true,
+      planIds,
+    }),
+  );
+  expect(store.list('maintenancePlans')).toMatchObject([{ lastKm: 51_000 }, { lastKm: 40_000 }]);
+});
+
+test('a trip’s distance brings a trailer’s plan due', async () => {
+  const plan = store.add('maintenancePlans', { everyKm: 10_000, everyDays: null, lastKm: 40_500 });
+  await store.runTransaction((transaction) =>
+    addTrailerDistance(transaction, ['first'], 499.6, '2027-01-02'),
+  );
+  const { odometerKm } = store.read('vehicles', 'first');
+  expect([odometerKm, getPlanStatus(plan, odometerKm, '2027-01-02')]).toEqual([50_500, 'due']);
 });

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/shared/i18n';
 import { useCompany, useToday } from '@/shared/session';
-import { Badge, Card, Inline, memoizeRow, Text } from '@/shared/ui';
+import { Badge, Card, memoizeRow } from '@/shared/ui';
 
+import { CaptionLine, PartyLine } from './EntryLines';
 import type { Debtor } from './queries';
 import { getEntryDueBadge } from './status';
 
 export const DebtorCard = memoizeRow(function DebtorCard({ debtor }: { debtor: Debtor }) {
   const { t } = useTranslation();
-  const { formatMoney, formatDayAndMonth } = useFormatter();
+  const { formatDayAndMonth } = useFormatter();
   const { timeZone } = useCompany();
   const { partyName, reminderAt } = debtor.oldestEntry;
   const dueBadge = getEntryDueBadge(debtor.oldestEntry, useToday(), t);
@@ -25,20 +26,10 @@ export const DebtorCard = memoizeRow(function DebtorCard({ debtor }: { debtor: D
         router.push({ pathname: '/finance/collection/[partyKey]', params: { partyKey: debtor.id } })
       }
     >
-      <Inline gap="md">
-        <Text weight="semibold" numberOfLines={1} fill>
-          {partyName}
-        </Text>
-        <Text weight="semibold" tabular>
-          {formatMoney(debtor.cents)}
-        </Text>
-      </Inline>
-      <Inline>
-        <Text variant="caption" color="muted" fill>
-          {t('finance.entryCount', { count: debtor.count })} · {reminderText}
-        </Text>
+      <PartyLine partyName={partyName} cents={debtor.cents} />
+      <CaptionLine caption={`${t('finance.entryCount', { count: debtor.count })} · ${reminderText}`}>
         {dueBadge && <Badge {...dueBadge} />}
-      </Inline>
+      </CaptionLine>
     </Card>
   );
 });

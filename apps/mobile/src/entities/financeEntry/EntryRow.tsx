@@ -12,8 +12,9 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/shared/i18n';
 import { useCompany, useToday } from '@/shared/session';
-import { Badge, Inline, memoizeRow, ProgressBar, Text, Touchable } from '@/shared/ui';
+import { Badge, memoizeRow, ProgressBar, Text, Touchable } from '@/shared/ui';
 
+import { CaptionLine, PartyLine } from './EntryLines';
 import { describeEntry, getEntryDueBadge, getEntryStatusBadge } from './status';
 
 /** The open balance, what was paid, or the amount that was cancelled or written off. */
@@ -46,24 +47,18 @@ function useEntrySubtitle(entry: FinanceEntry): string {
 /** A row for a `RowGroup`. It opens the entry. */
 export const EntryRow = memoizeRow(function EntryRow({ entry }: { entry: FinanceEntry }) {
   const { t } = useTranslation();
-  const { formatMoney, formatDayAndMonth } = useFormatter();
+  const { formatDayAndMonth } = useFormatter();
   const subtitle = useEntrySubtitle(entry);
   const dueBadge = getEntryDueBadge(entry, useToday(), t);
 
   return (
     <Touchable onPress={() => router.push(`/finance/${entry.id}`)} style={styles.row}>
-      <Inline gap="md">
-        <Text weight="semibold" numberOfLines={1} fill>
-          {entry.partyName}
-        </Text>
-        <Text weight="semibold" color={entry.status === 'cancelled' ? 'muted' : 'text'} tabular>
-          {formatMoney(getEntryDisplayCents(entry))}
-        </Text>
-      </Inline>
-      <Inline gap="xs">
-        <Text variant="caption" color="muted" numberOfLines={2} fill>
-          {subtitle}
-        </Text>
+      <PartyLine
+        partyName={entry.partyName}
+        cents={getEntryDisplayCents(entry)}
+        amountColor={entry.status === 'cancelled' ? 'muted' : 'text'}
+      />
+      <CaptionLine caption={subtitle}>
         {!dueBadge && (
           <Text variant="caption" color="muted">
             {isOpenEntry(entry)
@@ -73,7 +68,7 @@ export const EntryRow = memoizeRow(function EntryRow({ entry }: { entry: Finance
         )}
         {entry.status !== 'open' && <Badge {...getEntryStatusBadge(entry, t)} />}
         {dueBadge && <Badge {...dueBadge} />}
-      </Inline>
+      </CaptionLine>
       {entry.status === 'partial' && (
         <ProgressBar progress={entry.paidCents / entry.amountCents} tone="success" />
       )}

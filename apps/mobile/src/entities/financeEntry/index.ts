@@ -1,5 +1,6 @@
 export * from './DebtorCard';
 export * from './EntryRow';
+export * from './GroupedEntryRow';
 export * from './queries';
 export * from './status';
 export * from './TotalCard';

@@ -2,8 +2,8 @@ import type { CalendarDate, FinanceEntry, Quote, ReportFigure, Trip } from '@eix
 
 import { defineQuery, type PageParams, Sql, sql } from '@/shared/database';
 
-import { type LedgerScope, selectLedger } from './ledger';
-import { matchAgingBucket, matchStartedTrips, selectQuoteOutcomes } from './queries';
+import { selectCustomerLedger, selectLedger, selectVehicleLedger } from './ledger';
+import { matchAgingBucket, matchDeliveredTrips, matchStartedTrips, selectQuoteOutcomes } from './queries';
 
 interface FigureSource {
   collection: 'financeEntries' | 'trips' | 'quotes';
@@ -11,12 +11,10 @@ interface FigureSource {
   rows: Sql;
 }
 
-function selectLedgerRows(kind: FinanceEntry['kind'], scope: LedgerScope, condition = sql`1`): FigureSource {
+function selectLedgerRows(ledger: Sql): FigureSource {
   return {
     collection: 'financeEntries',
-    rows: sql`
-      SELECT id, entry_id AS record_id, date, amount_cents AS amount
-      FROM (${selectLedger(kind, scope)}) WHERE ${condition}`,
+    rows: sql`SELECT id, entry_id AS record_id, date, amount_cents AS amount FROM (${ledger})`,
   };
 }
 
@@ -30,19 +28,20 @@ function selectTripRows(dateColumn: Sql, condition: Sql): FigureSource {
 function getFigureSource(target: ReportFigure, today: CalendarDate): FigureSource {
   switch (target.figure) {
     case 'revenue':
-      return selectLedgerRows('receivable', target);
+      return selectLedgerRows(selectLedger('receivable', target));
     case 'costs':
-      return selectLedgerRows('payable', target);
+      return selectLedgerRows(selectLedger('payable', target));
     case 'unlinkedRevenue':
-      return selectLedgerRows('receivable', target, sql`+customer_id IS NULL`);
+      return selectLedgerRows(selectCustomerLedger(null, target));
     case 'customerRevenue':
-      return selectLedgerRows('receivable', target, sql`+customer_id = ${target.customerId}`);
+      return selectLedgerRows(selectCustomerLedger(target.customerId, target));
     case 'vehicleCosts':
-      return selectLedgerRows('payable', target, sql`+vehicle_id = ${target.vehicleId}`);
+      return selectLedgerRows(selectVehicleLedger(target.vehicleId, target));
     case 'vehicleDistance':
       return selectTripRows(
         sql`delivered_date`,
-        sql`delivered_date BETWEEN ${target.startDate} AND ${target.endDate} AND +vehicle_id = ${target.vehicleId}`,
+        sql`${matchDeliveredTrips(target)} AND (+vehicle_id = ${target.vehicleId}
+          OR instr(' ' || trailer_ids || ' ', ${` ${target.vehicleId} `}) > 0)`,
       );
     case 'trips':
       return selectTripRows(sql`started_date`, matchStartedTrips(target));
@@ -109,7 +108,7 @@ export const listFigureLines = defineQuery(
       amount: number;
       json: string;
     }>(sql`
-      SELECT line.id, date, amount, json
+      SELECT CAST(line.id AS TEXT) AS id, date, amount, json
       FROM (SELECT * FROM (${rows}) ORDER BY date DESC, id LIMIT ${limit}) AS line
       CROSS JOIN ${new Sql(collection)} AS record ON record.id = line.record_id
       ORDER BY date DESC, line.id`);

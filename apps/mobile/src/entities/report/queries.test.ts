@@ -237,3 +237,42 @@ test('a vehicle with costs and no distance has no cost per km', async () => {
     { costCents: 100_000, centsPerKm: null },
   ]);
 });
+
+describe('a trip with two trailers', () => {
+  const scope = { ...period, basis: 'dueDate' } as const;
+  const createTrailerCache = () =>
+    createTestCache({
+      vehicles: ['tractor', 'trailer', 'trailer2'].map((id) => buildRecord('vehicles', 'company', { id })),
+      trips: [['trailer', 'trailer2'], ['trailer2'], []].map((trailerIds) =>
+        buildRecord('trips', 'company', { vehicleId: 'tractor', trailerIds, deliveredDate: today }),
+      ),
+      financeEntries: [
+        buildRecord('financeEntries', 'company', {
+          kind: 'payable',
+          vehicleId: 'trailer',
+          amountCents: 150_000,
+          dueDate: today,
+        }),
+      ],
+    });
+
+  test('gives its km to each of them', async () => {
+    const costs = await listVehicleCosts.run(await createTrailerCache(), scope);
+    expect(Object.fromEntries(costs.map(({ vehicleId, distanceKm }) => [vehicleId, distanceKm]))).toEqual({
+      tractor: 1_500,
+      trailer: 500,
+      trailer2: 1_000,
+    });
+  });
+
+  test('is listed behind a trailer’s distance', async () => {
+    const target = { figure: 'vehicleDistance', vehicleId: 'trailer', ...scope } as const;
+    expect(await getFigureTotal.run(await createTrailerCache(), { target, today })).toMatchObject({
+      total: 500,
+    });
+  });
+
+  test('counts once in the company cost per km', async () => {
+    expect(await getCompanyCostPerKm.run(await createTrailerCache(), { today })).toBe(100);
+  });
+});

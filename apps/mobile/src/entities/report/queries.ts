@@ -11,12 +11,11 @@ import {
   type QuoteOutcome,
   type ReportPeriod,
   splitPeriodByMonth,
-  sumNumbers,
 } from '@eixo/domain';
 
 import { type CacheDatabase, defineQuery, type Sql, sql } from '@/shared/database';
 
-import { type LedgerScope, selectLedger } from './ledger';
+import { type LedgerScope, selectCustomerLedger, selectLedger, selectVehicleLedger } from './ledger';
 
 const COMPANY_COST_DAY_COUNT = 90;
 
@@ -24,6 +23,18 @@ const COMPANY_COST_DAY_COUNT = 90;
 async function selectTotals(cache: CacheDatabase, query: Sql): Promise<Map<string, number>> {
   const rows = await cache.selectRows<{ name: string; total: number }>(query);
   return new Map(rows.map(({ name, total }) => [name, total]));
+}
+
+/** Adds each of `totals` to every group that `listGroups` returns for its name. */
+function regroupTotals(
+  totals: Map<string, number>,
+  listGroups: (name: string) => string[],
+): Map<string, number> {
+  const groupTotals = new Map<string, number>();
+  for (const [name, total] of totals) {
+    for (const group of listGroups(name)) groupTotals.set(group, (groupTotals.get(group) ?? 0) + total);
+  }
+  return groupTotals;
 }
 
 export interface MonthResult extends ReportPeriod {
@@ -35,15 +46,14 @@ export const listMonthResults = defineQuery(
   'listMonthResults',
   ['financeEntries', 'payments'],
   async (cache, scope: LedgerScope): Promise<MonthResult[]> => {
-    // Grouping by date first follows the index order, which leaves only one row a day to sort.
-    const sumByMonth = (kind: FinanceEntry['kind']): Promise<Map<string, number>> =>
-      selectTotals(
+    // Grouping by date follows the index order, so SQLite sorts nothing.
+    async function sumByMonth(kind: FinanceEntry['kind']): Promise<Map<string, number>> {
+      const dayTotals = await selectTotals(
         cache,
-        sql`
-        SELECT substr(date, 1, 7) AS name, SUM(day_cents) AS total
-        FROM (SELECT date, SUM(amount_cents) AS day_cents FROM (${selectLedger(kind, scope)}) GROUP BY date)
-        GROUP BY name`,
+        sql`SELECT date AS name, SUM(amount_cents) AS total FROM (${selectLedger(kind, scope)}) GROUP BY date`,
       );
+      return regroupTotals(dayTotals, (date) => [date.slice(0, 7)]);
+    }
     const [revenues, costs] = await Promise.all([sumByMonth('receivable'), sumByMonth('payable')]);
     return splitPeriodByMonth(scope).map((month) => ({
       ...month,
@@ -108,33 +118,40 @@ export interface VehicleCost {
   centsPerKm: number | null;
 }
 
+export function matchDeliveredTrips({ startDate, endDate }: ReportPeriod): Sql {
+  return sql`delivered_date BETWEEN ${startDate} AND ${endDate}`;
+}
+
+/** The km of the trips delivered in `period`, by vehicle id. A trip counts for its vehicle and for each trailer. */
+async function sumVehicleDistances(cache: CacheDatabase, period: ReportPeriod): Promise<Map<string, number>> {
+  // The unary plus makes SQLite follow the index on the groups, and so sort nothing.
+  const combinationTotals = await selectTotals(
+    cache,
+    sql`
+    SELECT vehicle_id || ' ' || trailer_ids AS name, SUM(total_km) AS total FROM trips
+    WHERE vehicle_id IS NOT NULL AND +${matchDeliveredTrips(period)} GROUP BY vehicle_id, trailer_ids`,
+  );
+  return regroupTotals(combinationTotals, (vehicleIds) => vehicleIds.trim().split(' '));
+}
+
 /** Vehicles with a cost or a delivered trip in the period, highest cost per km first. */
 export const listVehicleCosts = defineQuery(
   'listVehicleCosts',
   ['financeEntries', 'payments', 'trips', 'vehicles'],
   async (cache, scope: LedgerScope): Promise<VehicleCost[]> => {
-    const [vehicles, costs, distances] = await Promise.all([
-      cache.selectRows<{ vehicleId: string; plate: string }>(
-        sql`SELECT id AS vehicleId, plate FROM vehicles ORDER BY plate`,
-      ),
-      selectTotals(
-        cache,
-        sql`
-        SELECT +vehicle_id AS name, SUM(amount_cents) AS total
-        FROM (${selectLedger('payable', scope)}) GROUP BY name`,
-      ),
-      selectTotals(
-        cache,
-        sql`
-        SELECT vehicle_id AS name, ROUND(SUM(total_km), 3) AS total FROM trips
-        WHERE delivered_date BETWEEN ${scope.startDate} AND ${scope.endDate} GROUP BY +vehicle_id`,
-      ),
+    const [vehicles, distances] = await Promise.all([
+      cache.selectRows<{ vehicleId: string; plate: string; costCents: number | null }>(sql`
+        SELECT id AS vehicleId, plate,
+          (SELECT SUM(amount_cents) FROM (${selectVehicleLedger(sql`vehicles.id`, scope)})) AS costCents
+        FROM vehicles ORDER BY plate`),
+      sumVehicleDistances(cache, scope),
     ]);
     return vehicles
-      .filter(({ vehicleId }) => costs.has(vehicleId) || distances.has(vehicleId))
+      .filter(({ vehicleId, costCents }) => costCents !== null || distances.has(vehicleId))
       .map((vehicle) => {
-        const costCents = costs.get(vehicle.vehicleId) ?? 0;
-        const distanceKm = distances.get(vehicle.vehicleId) ?? 0;
+        const costCents = vehicle.costCents ?? 0;
+        // Rounding to metres removes the binary error of the sum.
+        const distanceKm = Number((distances.get(vehicle.vehicleId) ?? 0).toFixed(3));
         return { ...vehicle, costCents, distanceKm, centsPerKm: calculateCentsPerKm(costCents, distanceKm) };
       })
       .sort(
@@ -147,12 +164,15 @@ export const listVehicleCosts = defineQuery(
 /** Cents per km of all vehicles over the last 90 days, or `null` without both a cost and a distance. */
 export const getCompanyCostPerKm = defineQuery(
   'getCompanyCostPerKm',
-  listVehicleCosts.collections,
+  ['financeEntries', 'trips'],
   async (cache, { today }: { today: CalendarDate }): Promise<number | null> => {
-    const startDate = addCalendarDays(today, 1 - COMPANY_COST_DAY_COUNT);
-    const vehicles = await listVehicleCosts.run(cache, { basis: 'dueDate', startDate, endDate: today });
-    const costCents = sumNumbers(vehicles.map((vehicle) => vehicle.costCents));
-    const distanceKm = sumNumbers(vehicles.map((vehicle) => vehicle.distanceKm));
+    const period = { startDate: addCalendarDays(today, 1 - COMPANY_COST_DAY_COUNT), endDate: today };
+    const [costCents, distanceKm] = await Promise.all([
+      cache.selectNumber(sql`
+        SELECT SUM(amount_cents) FROM (${selectLedger('payable', { ...period, basis: 'dueDate' })})
+        WHERE COALESCE(vehicle_id, trip_id) IS NOT NULL`),
+      cache.selectNumber(sql`SELECT SUM(total_km) FROM trips WHERE ${matchDeliveredTrips(period)}`),
+    ]);
     return costCents > 0 ? calculateCentsPerKm(costCents, distanceKm) : null;
   },
 );
@@ -168,17 +188,23 @@ export const listCustomerRevenues = defineQuery(
   'listCustomerRevenues',
   ['financeEntries', 'payments', 'customers'],
   async (cache, scope: LedgerScope): Promise<CustomerRevenue[]> => {
+    // One index range per customer, which is several times faster than sorting the ledger by customer.
+    const sumRevenue = (customerId: Sql | null): Sql =>
+      sql`(SELECT SUM(amount_cents) FROM (${selectCustomerLedger(customerId, scope)}))`;
     const rows = await cache.selectRows<{
       customerId: string | null;
-      revenueCents: number;
+      revenueCents: number | null;
       json: string | null;
     }>(sql`
-      SELECT customerId, revenueCents, json FROM (
-        SELECT +customer_id AS customerId, SUM(amount_cents) AS revenueCents
-        FROM (${selectLedger('receivable', scope)}) GROUP BY customerId
-      ) LEFT JOIN customers ON customers.id = customerId
-      ORDER BY revenueCents DESC, sort_name`);
-    return rows.map(({ json, ...revenue }) => ({ ...revenue, customerName: json && JSON.parse(json).name }));
+      SELECT id AS customerId, ${sumRevenue(sql`customers.id`)} AS revenueCents, json FROM customers
+      UNION ALL SELECT NULL, ${sumRevenue(null)}, NULL`);
+    return rows
+      .flatMap(({ customerId, revenueCents, json }) =>
+        revenueCents === null
+          ? []
+          : [{ customerId, revenueCents, customerName: json && JSON.parse(json).name }],
+      )
+      .sort((first, second) => second.revenueCents - first.revenueCents);
   },
 );
 

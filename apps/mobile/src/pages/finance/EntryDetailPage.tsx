@@ -1,27 +1,17 @@
-import {
-  type FinanceEntry,
-  getHistoryDate,
-  getOpenBalanceCents,
-  getPartyKey,
-  isOpenEntry,
-  isOverdue,
-} from '@eixo/domain';
+import { type FinanceEntry, getOpenBalanceCents, getPartyKey, isOpenEntry } from '@eixo/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActivitySection } from '@/entities/activity';
-import { getEntryDisplayStatus, getEntryDueBadge, getEntryStatusBadge } from '@/entities/financeEntry';
 import { PayeeAccount, PixCard } from '@/entities/pix';
 import { CollectionNotes, ReminderSheet } from '@/features/collection';
 import { useCancelEntry } from '@/features/entries';
 import { PaymentHistory, PaymentSheet, WriteOffSheet } from '@/features/payments';
-import { useFormatter } from '@/shared/i18n';
-import { useRecord, useToday } from '@/shared/session';
-import { ActionMenu, Badge, ButtonRow, DetailHeader } from '@/shared/ui';
+import { useRecord } from '@/shared/session';
+import { ActionMenu, ButtonRow } from '@/shared/ui';
+import { EntryAmounts, EntryFacts, EntryHeader, EntryLinks } from '@/widgets/finance';
 import { RecordScreen, Screen } from '@/widgets/screen';
-
-import { EntryAmounts, EntryFacts, EntryLinks } from './EntrySections';
 
 export function EntryDetailPage(): ReactNode {
   const { t } = useTranslation();
@@ -108,36 +98,5 @@ function EntryDetail({ entry }: { entry: FinanceEntry }): ReactNode {
       {sheet === 'writeOff' && <WriteOffSheet entry={entry} onDismiss={closeSheet} />}
       {sheet === 'reminder' && <ReminderSheet party={entry} entries={[entry]} onDismiss={closeSheet} />}
     </Screen>
-  );
-}
-
-function EntryHeader({ entry }: { entry: FinanceEntry }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const today = useToday();
-  const dueBadge = getEntryDueBadge(entry, today, t);
-
-  function getHeadline(): string {
-    const status = getEntryDisplayStatus(entry);
-    if (status === 'cancelled' || status === 'writtenOff') return t(`finance.detail.headlines.${status}`);
-    if (status === 'paid') {
-      return t(`finance.detail.headlines.${entry.kind}.paid`, { date: formatDate(getHistoryDate(entry)) });
-    }
-    const timing = isOverdue(entry, today) ? 'overdue' : entry.dueDate === today ? 'today' : 'later';
-    return t(`finance.detail.headlines.${entry.kind}.${timing}`, { date: formatDate(entry.dueDate) });
-  }
-
-  return (
-    <DetailHeader
-      badges={
-        <>
-          <Badge {...getEntryStatusBadge(entry, t)} />
-          {isOverdue(entry, today) && <Badge label={t('finance.detail.overdue')} tone="danger" />}
-        </>
-      }
-      accessory={dueBadge && <Badge {...dueBadge} />}
-      headline={getHeadline()}
-      subtitle={[entry.partyName, entry.reference, entry.description].filter(Boolean).join(' · ')}
-    />
   );
 }

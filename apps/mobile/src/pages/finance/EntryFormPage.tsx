@@ -1,26 +1,15 @@
-import {
-  ENTRY_KINDS,
-  type EntryInput,
-  type EntryKind,
-  FINANCE_CATEGORIES,
-  type FinanceEntry,
-  PARTY_KINDS,
-} from '@eixo/domain';
+import { ENTRY_KINDS, type EntryKind, FINANCE_CATEGORIES, type FinanceEntry } from '@eixo/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AggregatePickerField } from '@/entities/aggregate';
-import { LoadPickerField } from '@/entities/load';
-import { TripPickerField } from '@/entities/trip';
-import { VehiclePickerField } from '@/entities/vehicle';
-import { CustomerPickerField } from '@/features/customers';
 import { InstalmentPreview, useEntryForm } from '@/features/entries';
 import { DateField, FieldRow, NumberField, SelectField, TextField } from '@/shared/form';
 import { goBack, useRouteFilter } from '@/shared/navigation';
 import { useRecord } from '@/shared/session';
-import { FilterChips, Notice, Section, SegmentedControl } from '@/shared/ui';
+import { Notice, SegmentedControl } from '@/shared/ui';
+import { EntryLinkFields, EntryPartyFields } from '@/widgets/finance';
 import { FormScreen, RecordScreen } from '@/widgets/screen';
 
 export function NewEntryPage(): ReactNode {
@@ -70,9 +59,12 @@ function EntryForm(props: EntryFormProps): ReactNode {
         />
       )}
       {isManual ? (
-        <PartyFields control={control} />
+        <EntryPartyFields control={control} />
       ) : (
-        <Notice tone="info" message={t('finance.form.automaticNotice')} />
+        <Notice
+          tone="info"
+          message={t(entry.source === 'load' ? 'finance.form.loadNotice' : 'finance.form.automaticNotice')}
+        />
       )}
       <FieldRow>
         <NumberField
@@ -102,45 +94,7 @@ function EntryForm(props: EntryFormProps): ReactNode {
       </FieldRow>
       <InstalmentPreview control={control} />
       <TextField control={control} name="description" label={t('finance.fields.description')} isOptional />
-      {isManual && (
-        <Section title={t('finance.form.links')}>
-          <LoadPickerField control={control} name="loadId" label={t('finance.fields.load')} isOptional />
-          <TripPickerField control={control} name="tripId" label={t('finance.fields.trip')} isOptional />
-          <VehiclePickerField
-            control={control}
-            name="vehicleId"
-            label={t('finance.fields.vehicle')}
-            isOptional
-          />
-        </Section>
-      )}
+      {isManual && <EntryLinkFields form={form} />}
     </FormScreen>
-  );
-}
-
-function PartyFields({ control }: { control: Control<EntryInput> }): ReactNode {
-  const { t } = useTranslation();
-  const { value: partyKind, onChange } = useController({ control, name: 'partyKind' }).field;
-  return (
-    <>
-      <FilterChips
-        choices={PARTY_KINDS.map((value) => ({ value, label: t(`finance.partyKinds.${value}`) }))}
-        value={partyKind}
-        onChange={onChange}
-      />
-      {partyKind === 'customer' && (
-        <CustomerPickerField control={control} name="customerId" label={t('finance.partyKinds.customer')} />
-      )}
-      {partyKind === 'aggregate' && (
-        <AggregatePickerField
-          control={control}
-          name="aggregateId"
-          label={t('finance.partyKinds.aggregate')}
-        />
-      )}
-      {partyKind === 'other' && (
-        <TextField control={control} name="partyName" kind="name" label={t('finance.fields.partyName')} />
-      )}
-    </>
   );
 }

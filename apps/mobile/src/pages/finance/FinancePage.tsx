@@ -3,15 +3,19 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ENTRY_FILTERS, type EntryFilter, getFinanceSummary, listEntries } from '@/entities/financeEntry';
+import {
+  ENTRY_FILTERS,
+  type EntryFilter,
+  getEntryGroup,
+  getFinanceSummary,
+  GroupedEntryRow,
+  listEntries,
+} from '@/entities/financeEntry';
 import { useRouteFilter } from '@/shared/navigation';
 import { useLocalQuery, usePagedQuery, useToday } from '@/shared/session';
 import { FilterChips, IconButton, type IconName, SegmentedControl } from '@/shared/ui';
+import { OpenBalanceCard, PaidTotalCard, UnsettledTrips } from '@/widgets/finance';
 import { ListScreen } from '@/widgets/screen';
-
-import { getEntryGroup, GroupedEntryRow } from './GroupedEntryRow';
-import { OpenBalanceCard, PaidTotalCard } from './SummaryCards';
-import { UnsettledTrips } from './UnsettledTrips';
 
 const EMPTY_ICONS: Record<EntryFilter, IconName> = {
   open: 'wallet-outline',

@@ -72,7 +72,7 @@ function FigureRecords({ target }: { target: ReportFigure }): ReactNode {
       {summary && (
         <SummaryCard>
           {subject && <Text weight="semibold">{subject}</Text>}
-          <Text variant="display">
+          <Text variant="display" fitsWidth>
             {summary.unit === 'km' ? formatDistance(summary.total) : formatMoney(summary.total)}
           </Text>
           <Text variant="caption" color="muted">

@@ -2,13 +2,13 @@ import { radii, spacing, summaryColors, touchTargets } from '@eixo/design-tokens
 import { calculateKmPerDay, canRead, canWrite, type Vehicle } from '@eixo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getServiceSummary } from '@/entities/service';
 import { OdometerSheet } from '@/features/odometer';
 import { useFormatter } from '@/shared/i18n';
 import { useLocalQuery, useToday, useWorkspace } from '@/shared/session';
-import { Column, Inline, SummaryCard, Text, Touchable } from '@/shared/ui';
+import { Column, Divider, Inline, SummaryCard, Text, Touchable } from '@/shared/ui';
 
 export function OdometerCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function OdometerCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
             <Text variant="caption" color="muted">
               {t('fleet.fields.odometer')}
             </Text>
-            <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="display" fitsWidth>
               {formatDistance(vehicle.odometerKm)}
             </Text>
           </Column>
@@ -44,8 +44,8 @@ export function OdometerCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
             </Touchable>
           )}
         </Inline>
-        <View style={styles.divider} />
-        <Inline justify="space-between" align="flex-start">
+        <Divider />
+        <Inline justify="space-between" align="flex-start" wrap>
           <Statistic
             label={t('fleet.odometer.lastReading')}
             value={lastReading && formatDayAndMonth(lastReading.date)}
@@ -92,5 +92,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: summaryColors.border,
   },
-  divider: { height: 1, marginVertical: spacing.xs, backgroundColor: summaryColors.border },
 });

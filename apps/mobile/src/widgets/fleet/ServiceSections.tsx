@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryNotice } from '@/entities/report';
 import { getServiceSummary, ServiceRow, useServiceItems } from '@/entities/service';
 import { useFormatter } from '@/shared/i18n';
-import { useLocalQuery, useToday } from '@/shared/session';
+import { useLocalQuery, useSyncStatus, useToday } from '@/shared/session';
 import { Card, Divider, QueryView, RowGroup, Section, Text, ValueRow } from '@/shared/ui';
 
 const RECENT_SERVICE_COUNT = 5;
@@ -12,6 +13,7 @@ const RECENT_SERVICE_COUNT = 5;
 export function ServiceHistorySection({ vehicleId }: { vehicleId: string }): ReactNode {
   const { t } = useTranslation();
   const items = useServiceItems(vehicleId, 'all');
+  const isHistoryComplete = useSyncStatus((status) => status.isHistoryComplete);
   const hasMore = (items.data?.length ?? 0) > RECENT_SERVICE_COUNT;
   return (
     <Section
@@ -28,7 +30,7 @@ export function ServiceHistorySection({ vehicleId }: { vehicleId: string }): Rea
           loadedItems.length === 0 ? (
             <Card>
               <Text variant="detail" color="muted">
-                {t('fleet.service.emptyHint')}
+                {t(isHistoryComplete ? 'fleet.service.emptyHint' : 'fleet.service.loadingHint')}
               </Text>
             </Card>
           ) : (
@@ -50,6 +52,7 @@ export function ServiceCostSection({ vehicleId }: { vehicleId: string }): ReactN
   const summary = useLocalQuery(getServiceSummary, { vehicleId, today: useToday() });
   return (
     <Section title={t('fleet.detail.costs')}>
+      <HistoryNotice />
       <QueryView query={summary}>
         {({ maintenanceCents, fuelCents }) => (
           <Card>

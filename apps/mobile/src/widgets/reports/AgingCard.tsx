@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { type AgingTotal, openFigure } from '@/entities/report';
 import { useFormatter } from '@/shared/i18n';
 
-import { FigureRow, getFraction, ReportCard } from './ReportCard';
+import { FigureRow, getFraction } from './FigureRow';
+import { ReportCard } from './ReportCard';
 
 const BUCKET_TONES: Record<AgingBucket, Tone> = {
   notDue: 'success',

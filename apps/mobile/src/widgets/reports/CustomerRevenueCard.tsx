@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { type CustomerRevenue, type LedgerScope, openFigure } from '@/entities/report';
 import { useFormatter } from '@/shared/i18n';
 
+import { FigureRow, getFraction } from './FigureRow';
 import { RankingCard } from './RankingCard';
-import { FigureRow, getFraction } from './ReportCard';
 
 export function CustomerRevenueCard({
   customers,

@@ -8,7 +8,8 @@ import { type LedgerScope, type MonthResult, openFigure } from '@/entities/repor
 import { useFormatter } from '@/shared/i18n';
 import { Badge, Card, Column, Divider, Inline, Text } from '@/shared/ui';
 
-import { FigureRow, PointStepper } from './ReportCard';
+import { FigureRow } from './FigureRow';
+import { PointStepper } from './PointStepper';
 import { ResultChart, useSeriesColors } from './ResultChart';
 
 export function ResultCard({ months, scope }: { months: MonthResult[]; scope: LedgerScope }): ReactNode {
@@ -36,13 +37,7 @@ export function ResultCard({ months, scope }: { months: MonthResult[]; scope: Le
           {[t(`reports.result.captions.${scope.basis}`), monthLabel].filter(Boolean).join(' · ')}
         </Text>
         <Inline>
-          <Text
-            variant="display"
-            color={resultCents < 0 ? 'danger' : 'text'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            fill
-          >
+          <Text variant="display" color={resultCents < 0 ? 'danger' : 'text'} fitsWidth fill>
             {formatMoney(resultCents)}
           </Text>
           {revenueCents > 0 && (

@@ -10,7 +10,9 @@ import { usePalette } from '@/shared/theme';
 import { Divider, Text } from '@/shared/ui';
 
 import { ChartFrame } from './ChartFrame';
-import { FigureRow, PointStepper, ReportCard } from './ReportCard';
+import { FigureRow } from './FigureRow';
+import { PointStepper } from './PointStepper';
+import { ReportCard } from './ReportCard';
 
 const CHART_HEIGHT = 150;
 /** Over a longer period the daily line is too dense to read, so a trend line is drawn over it. */

@@ -5,8 +5,8 @@ import { type LedgerScope, openFigure, type VehicleCost } from '@/entities/repor
 import { useFormatter } from '@/shared/i18n';
 import { Column, Plate, ProgressBar } from '@/shared/ui';
 
+import { FigureRow, getFraction } from './FigureRow';
 import { RankingCard } from './RankingCard';
-import { FigureRow, getFraction } from './ReportCard';
 
 export function VehicleCostCard({
   vehicles,

@@ -7,7 +7,8 @@ import { openFigure, type QuoteOutcomeTotal } from '@/entities/report';
 import { useFormatter } from '@/shared/i18n';
 import { Inline, Text } from '@/shared/ui';
 
-import { FigureRow, getFraction, ReportCard } from './ReportCard';
+import { FigureRow, getFraction } from './FigureRow';
+import { ReportCard } from './ReportCard';
 
 const OUTCOME_TONES: Record<QuoteOutcome, Tone> = {
   accepted: 'success',

@@ -1,9 +1,10 @@
-import { canRead, type Trip, type TripResult } from '@eixo/domain';
+import { canRead, isSettleableTrip, type Trip, type TripResult } from '@eixo/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryRow, getTripResult } from '@/entities/financeEntry';
+import { HistoryNotice } from '@/entities/report';
 import { useFormatter } from '@/shared/i18n';
 import { useCurrentUser, useLocalQuery } from '@/shared/session';
 import { Card, Divider, QueryView, Row, RowGroup, Section, Text, ValueRow } from '@/shared/ui';
@@ -24,7 +25,8 @@ function TripFinance({ trip }: { trip: Trip }): ReactNode {
         onPress: () => router.push(`/finance/new?kind=payable&tripId=${trip.id}`),
       }}
     >
-      {trip.status === 'closed' && trip.aggregateId !== null && <SettlementLink trip={trip} />}
+      {isSettleableTrip(trip) && <SettlementLink trip={trip} />}
+      <HistoryNotice />
       <QueryView query={resultQuery}>
         {(result) =>
           result && (

@@ -4,6 +4,8 @@ import {
   entryInputSchema,
   type EntryKind,
   type FinanceEntry,
+  isLoadReceivable,
+  type ManualBillingRequest,
   toEntryInput,
   updateEntry,
 } from '@eixo/domain';
@@ -25,7 +27,7 @@ interface EntryFormOptions {
   entry?: FinanceEntry;
   initialKind: EntryKind;
   initialTripId?: string;
-  onSaved(id: string, input: EntryInput): void;
+  onSaved(id: string): void;
 }
 
 interface EntryForm {
@@ -52,18 +54,31 @@ export function useEntryForm({ entry, initialKind, initialTripId, onSaved }: Ent
     dueDate: useToday(),
     instalmentCount: 1,
     loadId: null,
+    loadPurpose: null,
     tripId: initialTripId ?? null,
     vehicleId: null,
   };
   const form = useZodForm(entryInputSchema, entry ? toEntryInput(entry) : emptyInput);
+
+  async function saveEntry(input: EntryInput): Promise<void> {
+    const billLoad = (request: ManualBillingRequest): Promise<unknown> =>
+      workspace.call('billLoadManually', request);
+    const billsLoad = isLoadReceivable(input) && input.loadPurpose === 'freight';
+    if (openedEntry) {
+      await workspace.write((transaction) => updateEntry(transaction, openedEntry, input));
+      if (billsLoad && openedEntry.source === 'manual')
+        await billLoad({ entryId: openedEntry.id, newEntry: null });
+    } else if (billsLoad) {
+      await billLoad({ entryId: newId, newEntry: input });
+    } else {
+      await workspace.write((transaction) => createManualEntries(transaction, newId, input));
+    }
+  }
+
   const submit = useSubmit(form, async (input) => {
-    await workspace.write((transaction) =>
-      openedEntry
-        ? updateEntry(transaction, openedEntry, input)
-        : createManualEntries(transaction, newId, input),
-    );
+    await saveEntry(input);
     showMessage(t('finance.form.saved', { count: input.instalmentCount }));
-    leaveSavedForm(form, () => onSaved(openedEntry?.id ?? newId, input));
+    leaveSavedForm(form, () => onSaved(openedEntry?.id ?? newId));
   });
 
   /** Also switches the party and category to the new kind's defaults, unless the user has chosen them. */

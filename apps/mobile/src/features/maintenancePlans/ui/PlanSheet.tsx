@@ -1,8 +1,8 @@
 import {
   createMaintenancePlan,
+  createPlanInputSchema,
   type MaintenancePlan,
   PLAN_TYPES,
-  planInputSchema,
   updateMaintenancePlan,
   type Vehicle,
 } from '@eixo/domain';
@@ -39,10 +39,7 @@ export function PlanSheet({ vehicle, plan, onDismiss }: PlanSheetProps): ReactNo
   const [openedPlan] = useState(plan);
 
   const form = useZodForm(
-    planInputSchema.refine(({ lastKm }) => lastKm <= vehicle.odometerKm, {
-      path: ['lastKm'],
-      error: 'fleet.lastKmAboveOdometer',
-    }),
+    createPlanInputSchema(vehicle.odometerKm, today),
     plan ?? {
       type: 'oilChange',
       everyKm: null,

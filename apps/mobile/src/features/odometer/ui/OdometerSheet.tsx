@@ -2,7 +2,7 @@ import { odometerInputSchema, updateOdometer, type Vehicle } from '@eixo/domain'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReadingConfirmation } from '@/entities/vehicle';
+import { listVehiclePlans, useReadingConfirmation } from '@/entities/vehicle';
 import { useFeedback } from '@/shared/feedback';
 import { FormSheet, NumberField, useSubmit, useZodForm } from '@/shared/form';
 import { useFormatter } from '@/shared/i18n';
@@ -33,8 +33,10 @@ export function OdometerSheet({ vehicle, onDismiss }: { vehicle: Vehicle; onDism
     const isCorrection = workspace.role === 'manager' && odometerKm < vehicle.odometerKm;
     if (isCorrection && !(await confirmCorrection(odometerKm))) return;
     if (odometerKm > vehicle.odometerKm && !(await confirmReading(odometerKm, date))) return;
+    const plans = await listVehiclePlans.run(workspace.cache, { vehicleId: vehicle.id });
+    const planIds = plans.map(({ id }) => id);
     await workspace.write((transaction) =>
-      updateOdometer(transaction, { vehicleId: vehicle.id, odometerKm, date, isCorrection }),
+      updateOdometer(transaction, { vehicleId: vehicle.id, odometerKm, date, isCorrection, planIds }),
     );
     showMessage(t('fleet.odometer.saved'));
     onDismiss();

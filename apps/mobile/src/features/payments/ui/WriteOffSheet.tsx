@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/shared/feedback';
-import { FormSheet, TextField, useSubmit, useZodForm } from '@/shared/form';
+import { ReasonSheet } from '@/shared/form';
 import { useFormatter } from '@/shared/i18n';
 import { useWorkspace } from '@/shared/session';
-import { Text } from '@/shared/ui';
 
 export function WriteOffSheet({ entry, onDismiss }: { entry: FinanceEntry; onDismiss(): void }): ReactNode {
   const { t } = useTranslation();
@@ -15,28 +14,22 @@ export function WriteOffSheet({ entry, onDismiss }: { entry: FinanceEntry; onDis
   const workspace = useWorkspace();
   const balanceCents = getOpenBalanceCents(entry);
 
-  const form = useZodForm(writeOffInputSchema, { reason: '' });
-  const submit = useSubmit(form, async ({ reason }) => {
+  async function writeOff(reason: string): Promise<void> {
     await workspace.write((transaction) =>
       writeOffEntry(transaction, { entryId: entry.id, balanceCents, reason }),
     );
     showMessage(t('finance.writeOff.saved'));
-    onDismiss();
-  });
+  }
 
   return (
-    <FormSheet
+    <ReasonSheet
       isDestructive
       title={t('finance.writeOff.title')}
-      form={form}
-      submit={submit}
+      message={t('finance.writeOff.message', { amount: formatMoney(balanceCents) })}
+      schema={writeOffInputSchema}
       submitLabel={t('finance.writeOff.confirm')}
+      onSubmit={writeOff}
       onDismiss={onDismiss}
-    >
-      <Text variant="detail" color="muted">
-        {t('finance.writeOff.message', { amount: formatMoney(balanceCents) })}
-      </Text>
-      <TextField control={form.control} name="reason" kind="note" label={t('finance.fields.reason')} />
-    </FormSheet>
+    />
   );
 }

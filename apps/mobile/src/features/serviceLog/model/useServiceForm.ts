@@ -1,7 +1,7 @@
 import {
   buildServiceFields,
+  createServiceInputSchema,
   type ServiceInput,
-  serviceInputSchema,
   type ServiceType,
   type Vehicle,
 } from '@eixo/domain';
@@ -27,11 +27,12 @@ export function useServiceForm(vehicle: Vehicle, initialType: ServiceType | null
   const { actor, outbox, services } = useWorkspace();
   const confirmReading = useReadingConfirmation(vehicle);
   const id = useNewId();
+  const today = useToday();
   const draftKey = `${initialType === 'refuelling' ? 'refuelling' : 'service'}/${vehicle.id}`;
 
-  const form = useZodForm(serviceInputSchema, {
+  const form = useZodForm(createServiceInputSchema(today), {
     type: initialType,
-    date: useToday(),
+    date: today,
     // A prefilled reading that is left unchanged would distort km per litre.
     odometerKm: initialType === 'refuelling' ? null : vehicle.odometerKm,
     litres: null,
@@ -46,7 +47,9 @@ export function useServiceForm(vehicle: Vehicle, initialType: ServiceType | null
   useEffect(() => {
     const draft = outbox.getDraft<ServiceInput>(draftKey);
     if (draft) form.reset(draft, { keepDefaultValues: true });
-    const { unsubscribe } = form.watch((_values, { name }) => {
+    const { unsubscribe } = form.watch(({ type }, { name }) => {
+      // Other types hide the field, where an invalid value would block the form unseen.
+      if (name === 'type' && type !== 'refuelling') form.setValue('litres', null);
       if (name) void outbox.saveDraft(draftKey, form.getValues());
     });
     return unsubscribe;

@@ -1,4 +1,4 @@
-import { normalizePlate } from '@eixo/domain';
+import { normalizePlate, type VehicleInput } from '@eixo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +12,13 @@ export function NewVehicleSheet({
   onCreated,
   onDismiss,
   owned = true,
-}: CreateSheetProps & { owned?: boolean }): ReactNode {
+  kind = 'truck',
+}: CreateSheetProps & Partial<Pick<VehicleInput, 'owned' | 'kind'>>): ReactNode {
   const { t } = useTranslation();
   const { form, submit } = useVehicleForm({
     initialValues: normalizePlate(initialText)
-      ? { owned, plate: initialText.toUpperCase() }
-      : { owned, model: initialText },
+      ? { owned, kind, plate: initialText.toUpperCase() }
+      : { owned, kind, model: initialText },
     onSaved: onCreated,
   });
   return (

@@ -8,7 +8,7 @@ export const vehicles: TableDefinition<Vehicle> = {
     plate: (vehicle) => vehicle.plate,
     odometer_km: (vehicle) => vehicle.odometerKm,
   },
-  indexes: ['archived, plate'],
+  indexes: ['archived, plate', 'plate, id'],
   getSearchTerms: (vehicle) => [vehicle.plate, vehicle.plateKey, vehicle.model],
 };
 

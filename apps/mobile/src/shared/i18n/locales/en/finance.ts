@@ -87,8 +87,6 @@ export const finance = {
     withhold: 'Withhold INSS, SEST and SENAT',
     withholdHint: 'For an individual aggregate. Creates a payable for the tax.',
     withheld: 'Tax withheld',
-    withheldHint:
-      'INSS {{inss}}, SEST {{sest}} and SENAT {{senat}}. Lower it if the monthly INSS ceiling was reached.',
     balance: 'Balance',
     balanceToPay: 'Balance to pay',
     negativeBalance: 'Negative balance',
@@ -96,6 +94,8 @@ export const finance = {
     saved: 'Payable of {{amount}} created',
     savedWithoutBalance: 'Trip settled with no balance to pay',
     settled: 'Settled',
+    manualPayables:
+      '{{amount}} was also entered by hand for this aggregate and trip. If it is part of the freight, add it as a deduction.',
     openHeadline: 'Pay the balance',
     paidHeadline: 'Nothing left to pay',
     share: 'Share receipt',
@@ -117,6 +117,19 @@ export const finance = {
     aggregate: 'Aggregate',
     other: 'Other party',
   },
+  loadPurposes: {
+    label: 'What it bills',
+    freight: {
+      label: 'The load’s freight',
+      description: 'The load counts as billed, and this amount becomes its charge.',
+    },
+    extra: {
+      label: 'An extra charge',
+      description: 'Such as waiting time or a second delivery, on top of the freight.',
+    },
+    billedHint: 'This load’s freight is already billed.',
+    unbilledHint: 'This load’s freight of {{amount}} is not billed yet.',
+  },
   oldestEntriesOnly: 'These are the {{limit}} oldest entries. The others appear as these are paid.',
   fields: {
     partyName: 'Name',
@@ -130,7 +143,6 @@ export const finance = {
     vehicle: 'Vehicle',
     paymentDate: 'Payment date',
     note: 'Note',
-    reason: 'Reason',
   },
   summary: {
     openBalance: 'Open balance',
@@ -185,6 +197,9 @@ export const finance = {
     saved_one: 'Entry saved',
     saved_other: '{{count}} instalments saved',
     links: 'Linked records',
+    aggregateNotice:
+      'The trip creates the payables for its advance and balance. Use this entry only for an amount on top of the agreed freight.',
+    loadNotice: 'This entry bills a load. To change its amount or customer, edit the load.',
     automaticNotice: 'This entry was created automatically, so its amount, party and links cannot change.',
   },
   detail: {
@@ -259,7 +274,7 @@ export const finance = {
     done: 'Entry cancelled',
     consequences: {
       manual: 'It stays in the history and leaves all totals. This cannot be undone.',
-      load: 'It leaves all totals, and its load can be billed again. The tax document is not cancelled.',
+      load: 'It leaves all totals, with any other instalments, and its load can be billed again. The tax document is not cancelled.',
       advance: 'The trip’s advance becomes zero, so the settlement will not deduct it.',
       settlement:
         'The payables for the balance and for any tax withheld are cancelled, and the trip can be settled again.',
@@ -329,10 +344,13 @@ export const finance = {
     instalmentHasPayments: 'Another instalment of this freight has payments. Reverse them first.',
     instalmentTooSmall: 'Each instalment needs at least one cent.',
     invalidPixKey: 'This is not a valid key of the chosen type.',
+    loadAlreadyBilled:
+      'This load’s freight is already billed. Cancel that entry, or save this one as an extra charge.',
     mixedParties: 'Choose entries of one customer or supplier.',
     negativeBalance: 'The advance and deductions exceed the freight, so this cannot be paid.',
     noCustomerEmail: 'This customer has no e-mail address.',
     noEntrySelected: 'Choose at least one entry.',
+    notLoadCustomer: 'This load’s freight is billed to its customer, {{name}}.',
     nothingToCollect: 'These entries are no longer open.',
     reversalIsFinal: 'A reversal cannot be reversed. Record the payment again.',
     settlementHasPayments: 'The balance or the tax of this settlement has payments. Reverse them first.',

@@ -143,6 +143,7 @@ export const fleet = {
     offline: 'Offline. Your service will sync later.',
     emptyTitle: 'No services yet',
     emptyHint: 'Services and refuelling that you log appear here.',
+    loadingHint: 'Past services are still loading.',
     litresHint: 'Fill the tank for a true km/L.',
     litreCount: '{{value}} L',
     pricePerLitre: 'Price per litre',

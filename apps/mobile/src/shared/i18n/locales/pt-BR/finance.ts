@@ -89,8 +89,6 @@ export const finance: typeof english = {
     withhold: 'Reter INSS, SEST e SENAT',
     withholdHint: 'Para agregado pessoa física. Gera uma conta a pagar do imposto.',
     withheld: 'Imposto retido',
-    withheldHint:
-      'INSS {{inss}}, SEST {{sest}} e SENAT {{senat}}. Reduza se o teto mensal do INSS foi atingido.',
     balance: 'Saldo do frete',
     balanceToPay: 'Saldo a pagar',
     negativeBalance: 'Saldo negativo',
@@ -98,6 +96,8 @@ export const finance: typeof english = {
     saved: 'Conta a pagar de {{amount}} criada',
     savedWithoutBalance: 'Viagem acertada, sem saldo a pagar',
     settled: 'Acertada',
+    manualPayables:
+      'Há também {{amount}} lançados à mão para este agregado nesta viagem. Se fazem parte do frete, inclua como desconto.',
     openHeadline: 'Pague o saldo',
     paidHeadline: 'Nada mais a pagar',
     share: 'Enviar recibo',
@@ -119,6 +119,16 @@ export const finance: typeof english = {
     aggregate: 'Agregado',
     other: 'Outro',
   },
+  loadPurposes: {
+    label: 'O que esta conta cobra',
+    freight: {
+      label: 'O frete da carga',
+      description: 'A carga fica faturada e este valor passa a ser o frete dela.',
+    },
+    extra: { label: 'Um adicional', description: 'Como estadia ou reentrega, além do frete.' },
+    billedHint: 'O frete desta carga já foi faturado.',
+    unbilledHint: 'O frete desta carga, de {{amount}}, ainda não foi faturado.',
+  },
   oldestEntriesOnly:
     'Estas são as {{limit}} contas mais antigas. As outras aparecem conforme estas forem pagas.',
   fields: {
@@ -133,7 +143,6 @@ export const finance: typeof english = {
     vehicle: 'Veículo',
     paymentDate: 'Data do pagamento',
     note: 'Observação',
-    reason: 'Motivo',
   },
   summary: {
     openBalance: 'Saldo em aberto',
@@ -188,6 +197,9 @@ export const finance: typeof english = {
     saved_one: 'Conta salva',
     saved_other: '{{count}} parcelas salvas',
     links: 'Vínculos',
+    aggregateNotice:
+      'A própria viagem gera as contas do adiantamento e do saldo. Use esta conta só para um valor além do frete combinado.',
+    loadNotice: 'Esta conta fatura uma carga. Para mudar o valor ou o cliente, edite a carga.',
     automaticNotice:
       'Esta conta foi gerada automaticamente, por isso o valor, o titular e os vínculos não mudam.',
   },
@@ -262,7 +274,7 @@ export const finance: typeof english = {
     done: 'Conta cancelada',
     consequences: {
       manual: 'Ela fica no histórico e sai dos totais. Não é possível desfazer.',
-      load: 'Ela sai dos totais e a carga pode ser faturada de novo. O CT-e não é cancelado.',
+      load: 'Ela sai dos totais, com as outras parcelas se houver, e a carga pode ser faturada de novo. O CT-e não é cancelado.',
       advance: 'O adiantamento da viagem passa a zero e não será descontado no acerto.',
       settlement:
         'As contas do saldo e do imposto retido são canceladas, e a viagem pode ser acertada de novo.',
@@ -331,10 +343,13 @@ export const finance: typeof english = {
     instalmentHasPayments: 'Outra parcela deste frete tem pagamentos. Estorne-os primeiro.',
     instalmentTooSmall: 'Cada parcela precisa de pelo menos um centavo.',
     invalidPixKey: 'Esta não é uma chave válida do tipo escolhido.',
+    loadAlreadyBilled:
+      'O frete desta carga já foi faturado. Cancele aquela conta ou salve esta como adicional.',
     mixedParties: 'Escolha contas de um só cliente ou fornecedor.',
     negativeBalance: 'O adiantamento e os descontos passam do frete, por isso não é possível pagar.',
     noCustomerEmail: 'Este cliente não tem e-mail cadastrado.',
     noEntrySelected: 'Escolha pelo menos uma conta.',
+    notLoadCustomer: 'O frete desta carga é faturado para o cliente dela, {{name}}.',
     nothingToCollect: 'Estas contas não estão mais em aberto.',
     reversalIsFinal: 'Um estorno não pode ser estornado. Registre o pagamento de novo.',
     settlementHasPayments: 'O saldo ou o imposto deste acerto tem pagamentos. Estorne-os primeiro.',

@@ -151,6 +151,7 @@ export const fleet: typeof english = {
     offline: 'Sem conexão. O serviço será enviado depois.',
     emptyTitle: 'Nenhum serviço ainda',
     emptyHint: 'Os serviços e abastecimentos registrados aparecem aqui.',
+    loadingHint: 'Os serviços anteriores ainda estão carregando.',
     litresHint: 'Encha o tanque para um km/L correto.',
     litreCount: '{{value}} L',
     pricePerLitre: 'Preço por litro',

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EntryRow } from '@/entities/financeEntry';
 import { useFormatter } from '@/shared/i18n';
 import { useToday } from '@/shared/session';
 import { defineStyles } from '@/shared/theme';
 import { Divider, Inline, memoizeRow, Text, TextButton } from '@/shared/ui';
+
+import { EntryRow } from './EntryRow';
 
 /** `overdue`, `today`, or the `YYYY-MM` in which the entry is due or was closed. */
 export function getEntryGroup(entry: FinanceEntry, today: CalendarDate): string {

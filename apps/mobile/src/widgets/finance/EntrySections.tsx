@@ -30,7 +30,7 @@ export function EntryAmounts({ entry }: { entry: FinanceEntry }): ReactNode {
       label={t(`finance.detail.amountLabels.${getEntryDisplayStatus(entry)}`)}
       cents={getEntryDisplayCents(entry)}
     >
-      {paidCents > 0 &&
+      {(paidCents > 0 || (isOpen && writtenOffCents > 0)) &&
         lines.map(
           ([label, cents]) => cents > 0 && <ValueRow key={label} label={label} value={formatMoney(cents)} />,
         )}
