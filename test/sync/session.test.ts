@@ -10,6 +10,8 @@ import { TEST_PASSWORD, TestCompany } from '../support/testCompany';
 import { createTestPhone, signInOnPhone, startSession, waitForWorkspace } from '../support/testPhone';
 import { waitUntil } from '../support/waitUntil';
 
+afterEach(() => jest.restoreAllMocks());
+
 /** A phone on which a user with `role` has synced a company with one customer and one load. */
 async function openSession(role) {
   const company = await TestCompany.create();
@@ -43,6 +45,17 @@ test('a role change rebuilds the cache of an open phone with what the new role r
   const { cache } = await waitForWorkspace(session);
   expect(await cache.listRecords('customers')).toEqual([]);
   expect(await cache.listRecords('loads')).toHaveLength(1);
+});
+
+test('a role change completes after the storage has failed once', async () => {
+  const { session, updateUser } = await openSession('dispatcher');
+  jest.spyOn(CacheDatabase.prototype, 'erase').mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await updateUser({ role: 'checker' });
+
+  await waitUntil(() => session.state.getState().user?.role === 'checker');
+  const { cache } = await waitForWorkspace(session);
+  expect(await cache.listRecords('customers')).toEqual([]);
 });
 
 test('the rules refuse the token from before a role change', async () => {

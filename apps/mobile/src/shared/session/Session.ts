@@ -13,7 +13,7 @@ import { Workspace } from './Workspace';
 /** Holds the `users` record for whose company and role the cache on this phone was built. */
 const CACHED_USER_KEY = 'eixo.cachedUser';
 
-const LISTENER_RETRY_DELAY_MS = 5_000;
+const RETRY_DELAY_MS = 5_000;
 
 type ClosedState =
   | { status: 'starting' | 'signedOut' | 'loadingUser' | 'needsCompany' }
@@ -26,6 +26,7 @@ export class Session {
   readonly state = createStore<SessionState>(() => ({ status: 'starting' }));
 
   private readonly runExclusively = pLimit(1);
+  private transitionRetryTimer: ReturnType<typeof setTimeout> | undefined;
   private stopFollowingAccount = (): void => {};
   private stopFollowingUser = (): void => {};
 
@@ -33,19 +34,30 @@ export class Session {
 
   start(): void {
     this.stopFollowingAccount = onAuthStateChanged(this.services.firebase.auth, (account) => {
-      void this.runExclusively(() => this.applyAccount(account?.uid ?? null));
+      this.runTransition(() => this.applyAccount(account?.uid ?? null));
     });
   }
 
   stop(): Promise<void> {
     this.stopFollowingAccount();
     return this.runExclusively(() => {
+      clearTimeout(this.transitionRetryTimer);
       this.stopFollowingUser();
       this.getWorkspace()?.stop();
     });
   }
 
+  /** A transition fails when the phone's storage does. It is repeated until it succeeds or a later one replaces it. */
+  private runTransition(transition: () => Promise<void>): void {
+    void this.runExclusively(() =>
+      transition().catch(() => {
+        this.transitionRetryTimer = setTimeout(() => this.runTransition(transition), RETRY_DELAY_MS);
+      }),
+    );
+  }
+
   private async applyAccount(userId: string | null): Promise<void> {
+    clearTimeout(this.transitionRetryTimer);
     this.stopFollowingUser();
     const cachedUser = await this.readCachedUser();
 
@@ -66,10 +78,10 @@ export class Session {
         if (snapshot.metadata.fromCache) return;
         const user = readSnapshot<User>(snapshot)?.data ?? null;
         // A snapshot can be queued behind the task that stops this listener.
-        void this.runExclusively(() => (isFollowing ? this.applyUser(userId, user) : undefined));
+        this.runTransition(async () => (isFollowing ? this.applyUser(userId, user) : undefined));
       },
       () => {
-        retryTimer = setTimeout(() => this.followUser(userId), LISTENER_RETRY_DELAY_MS);
+        retryTimer = setTimeout(() => this.followUser(userId), RETRY_DELAY_MS);
       },
     );
     this.stopFollowingUser = () => {
@@ -81,6 +93,7 @@ export class Session {
 
   private async applyUser(userId: string, user: User | null): Promise<void> {
     if (this.services.firebase.auth.currentUser?.uid !== userId) return;
+    clearTimeout(this.transitionRetryTimer);
     if (!user) return this.eraseCache({ status: 'needsCompany' });
     if (!user.active) return this.eraseCache({ status: 'deactivated', isErased: user.erasedAt !== null });
 

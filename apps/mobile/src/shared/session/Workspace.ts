@@ -29,7 +29,9 @@ export class Workspace {
   }
 
   async start(): Promise<void> {
-    await Promise.all([this.sync.start(), this.outbox.start()]);
+    // The outbox is first, so that its failure leaves no sync running.
+    await this.outbox.start();
+    await this.sync.start();
   }
 
   stop(): void {

@@ -6,7 +6,6 @@ import {
   CACHED_COLLECTIONS,
   type CacheDatabase,
   type CachedCollection,
-  isCachedCollection,
   type VersionedDocument,
 } from '../database';
 import { readSnapshot, refreshToken, sendRequest, toDomainError } from '../firebase';
@@ -86,16 +85,28 @@ export class SyncEngine {
   /** Reads `paths` from the server into the cache, without waiting for the listeners. */
   async refetchRecords(paths: RecordPath[]): Promise<void> {
     await Promise.all(
-      paths.map(async ({ collection, id }) => {
-        const isOwnRecord = PERMISSIONS[collection].readOwn && id === this.member.id;
-        if (!isCachedCollection(collection) || !(isOwnRecord || canRead(this.member.role, collection)))
-          return;
-        const reference = doc(this.services.firebase.firestore, collection, id);
-        const snapshot = await sendRequest(this.services, () => getDocFromServer(reference));
-        const document = readSnapshot<VersionedDocument['data']>(snapshot);
-        if (document) await this.cache.storeDocuments(collection, [document]);
+      CACHED_COLLECTIONS.map(async (collection) => {
+        const ids = paths
+          .filter((path) => path.collection === collection && this.canReadRecord(path))
+          .map(({ id }) => id);
+        if (ids.length === 0) return;
+        const documents = await Promise.all(ids.map((id) => this.fetchDocument(collection, id)));
+        await this.cache.storeDocuments(
+          collection,
+          documents.filter((document) => document !== null),
+        );
       }),
     );
+  }
+
+  private canReadRecord({ collection, id }: RecordPath): boolean {
+    const isOwnRecord = PERMISSIONS[collection].readOwn && id === this.member.id;
+    return isOwnRecord || canRead(this.member.role, collection);
+  }
+
+  private async fetchDocument(collection: CachedCollection, id: string): Promise<VersionedDocument | null> {
+    const reference = doc(this.services.firebase.firestore, collection, id);
+    return readSnapshot(await sendRequest(this.services, () => getDocFromServer(reference)));
   }
 
   private async runSync(signal: AbortSignal, onError: SyncRun['onError']): Promise<void> {
