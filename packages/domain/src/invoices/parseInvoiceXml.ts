@@ -21,6 +21,8 @@ const parser = new XMLParser({
   parseTagValue: false,
   // Decodes character references such as `&#227;`. No entity can be declared, since a DOCTYPE is refused.
   htmlEntities: true,
+  // Item taxes and the signature are most of an invoice, and no load field comes from them.
+  stopNodes: ['*.imposto', '*.Signature'],
 });
 
 /** Reads an NF-e, with or without its protocol, or a batch of them. It never throws for bad input. */

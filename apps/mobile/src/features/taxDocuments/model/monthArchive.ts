@@ -6,8 +6,10 @@ import type { SharedFile } from '@/shared/services';
 import type { Workspace } from '@/shared/session';
 import { ZipArchive } from '@/shared/zip';
 
-import { fetchContents, MAX_CONTENTS_PER_REQUEST } from '../api/contents';
+import { fetchContent } from '../api/contents';
 
+/** One request per document: the rules refuse a query for 30 ids, which they evaluate once per id. */
+const CONCURRENT_REQUEST_COUNT = 30;
 const FILE_TYPES = { transport: 'cte', manifest: 'mdfe' } as const;
 
 /** The name that accounting software expects, such as `<access key>-cte.xml`. */
@@ -34,13 +36,15 @@ export async function buildMonthArchive(
 
   const archive = new ZipArchive();
   let packedCount = 0;
-  for (const batch of splitIntoChunks(documents, MAX_CONTENTS_PER_REQUEST)) {
-    for (const { document, content } of await fetchContents(workspace, batch)) {
-      const directoryName = getDirectoryName(document);
-      archive.addText(`${directoryName}/${getXmlFileName(document)}`, content.xml);
-      if (content.eventXml)
-        archive.addText(`${directoryName}/${getEventFileName(document)}`, content.eventXml);
-    }
+  for (const batch of splitIntoChunks(documents, CONCURRENT_REQUEST_COUNT)) {
+    await Promise.all(
+      batch.map(async (document) => {
+        const { xml, eventXml } = await fetchContent(workspace, document);
+        const directoryName = getDirectoryName(document);
+        archive.addText(`${directoryName}/${getXmlFileName(document)}`, xml);
+        if (eventXml) archive.addText(`${directoryName}/${getEventFileName(document)}`, eventXml);
+      }),
+    );
     packedCount += batch.length;
     reportProgress(packedCount);
   }
