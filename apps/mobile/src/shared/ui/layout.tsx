@@ -23,7 +23,11 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, fill, style, ...props }: LayoutProps): ReactNode {
-  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = {
+    gap: gap === 'none' ? undefined : spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View {...props} style={[layout, fill && { flex: 1, minWidth: 0 }, style]} />;
 }
 
