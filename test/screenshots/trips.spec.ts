@@ -23,6 +23,8 @@ captureScreens('trips', 'manager', async ({ app, demo, texts: { common, trips },
   await app.findText(trips.fields.advance).scrollIntoViewIfNeeded();
   await capture('trip-details');
   await app.press(`${trips.checklist.fixes.open}: ${trips.checklist.manifestMissing}`);
+  // Scrolling changes no DOM, so `capture` does not wait for it.
+  await app.page.waitForTimeout(700);
   await capture('trip-manifest');
   await app.press(common.actions.more);
   await app.press(trips.ciot.enter);

@@ -27,7 +27,7 @@ describe.each([
   ],
   ['common.noteTooLong', 2_000, (length) => ({ note: 'x'.repeat(length) })],
   ['common.nameTooLong', 200, (length) => ({ receiverName: 'x'.repeat(length) })],
-  ['common.numberTooLarge', 100_000_000, (volumesCounted) => ({ volumesCounted })],
+  ['common.quantityTooLarge', 100_000_000, (volumesCounted) => ({ volumesCounted })],
 ])('a check with the limit behind %s', (code, limit, buildFields) => {
   const getErrorCode = (count: number) =>
     submitConferenceRequestSchema.safeParse({ ...REQUEST, ...buildFields(count) }).error?.issues[0].message;

@@ -24,7 +24,7 @@ describe.each([
     2_000,
     (count) => ({ action: 'cancel', reason: 'x'.repeat(count), wasAdvancePaid: false }),
   ],
-  ['common.numberTooLarge', 100_000_000, (count) => ({ action: 'close', endOdometerKm: count })],
+  ['common.quantityTooLarge', 100_000_000, (count) => ({ action: 'close', endOdometerKm: count })],
 ])('a command with the limit behind %s', (code, limit, buildCommand) => {
   const getErrorCode = (count: number) =>
     tripCommandSchema.safeParse({ tripId: 'trip', ...buildCommand(count) }).error?.issues[0].message;

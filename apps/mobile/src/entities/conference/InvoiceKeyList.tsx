@@ -46,7 +46,6 @@ export function InvoiceKeyList({ lines, renderAction }: InvoiceKeyListProps): Re
         <Button
           label={t('conferences.invoices.seeAll', { total: lines.length })}
           variant="secondary"
-          isGloved
           onPress={() => setIsSheetOpen(true)}
           style={styles.seeAllButton}
         />

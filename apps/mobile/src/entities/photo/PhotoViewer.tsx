@@ -27,6 +27,7 @@ export function PhotoViewer({ photoPaths, initialIndex, onRemove, onDismiss }: P
       <ViewfinderButton
         icon={step > 0 ? 'chevron-forward' : 'chevron-back'}
         label={t(step > 0 ? 'conferences.photos.next' : 'conferences.photos.previous')}
+        isIconOnly
         onPress={() => setIndex((index + step + count) % count)}
       />
     );

@@ -9,11 +9,19 @@ interface ViewfinderButtonProps {
   label: string;
   /** Makes the button a switch. */
   isOn?: boolean;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
   onPress(): void;
 }
 
 /** A control on the dark ground of a camera or a photo, large enough for a gloved hand. */
-export function ViewfinderButton({ icon, label, isOn, onPress }: ViewfinderButtonProps): ReactNode {
+export function ViewfinderButton({
+  icon,
+  label,
+  isOn,
+  isIconOnly,
+  onPress,
+}: ViewfinderButtonProps): ReactNode {
   const color = isOn ? 'warning' : 'text';
   return (
     <Touchable
@@ -21,12 +29,14 @@ export function ViewfinderButton({ icon, label, isOn, onPress }: ViewfinderButto
       aria-checked={isOn}
       aria-label={label}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isIconOnly && styles.iconOnly]}
     >
-      <Icon name={icon} size={18} color={color} />
-      <Text variant="detail" weight="semibold" color={color} style={styles.label}>
-        {label}
-      </Text>
+      <Icon name={icon} size={isIconOnly ? 26 : 18} color={color} />
+      {!isIconOnly && (
+        <Text variant="detail" weight="semibold" color={color} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -40,5 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  iconOnly: { justifyContent: 'center' },
   label: { flexShrink: 1 },
 });

@@ -3,33 +3,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RouteEnds } from '@/entities/quote';
 import { useFormatter } from '@/shared/i18n';
-import { Card, Column, Icon, Inline, memoizeRow, ProgressBar, Text } from '@/shared/ui';
+import { Card, Column, Inline, memoizeRow, ProgressBar, Text } from '@/shared/ui';
 
 import type { TripListItem } from './queries';
 import { TRIP_STEPS } from './status';
 import { TripStatusBadge } from './TripRow';
-
-function Place({
-  label,
-  place,
-  align,
-}: {
-  label: string;
-  place?: string;
-  align: 'left' | 'right';
-}): ReactNode {
-  return (
-    <Column gap="none" fill>
-      <Text variant="caption" color="muted" align={align}>
-        {label}
-      </Text>
-      <Text weight="semibold" align={align} numberOfLines={2}>
-        {place ?? '—'}
-      </Text>
-    </Column>
-  );
-}
 
 /** What a planned trip lacks, or who is driving one that has left. */
 function TripNote({ trip, blockerCount }: { trip: Trip; blockerCount: number }): ReactNode {
@@ -59,7 +39,6 @@ export const TripCard = memoizeRow(function TripCard({
 }: {
   item: TripListItem;
 }) {
-  const { t } = useTranslation();
   const { formatDayAndMonth, formatDistance } = useFormatter();
   const [origin, ...laterStops] = trip.stops;
   const stepIndex = TRIP_STEPS.indexOf(trip.status);
@@ -72,13 +51,7 @@ export const TripCard = memoizeRow(function TripCard({
           {[formatReference('trips', trip.number), trip.vehiclePlate].filter(Boolean).join(' · ')}
         </Text>
       </Inline>
-      <Inline align="stretch">
-        <Place label={t('trips.list.from')} place={origin?.place} align="left" />
-        <Column justify="center">
-          <Icon name="arrow-forward" size={16} color="muted" />
-        </Column>
-        <Place label={t('trips.list.to')} place={laterStops.at(-1)?.place} align="right" />
-      </Inline>
+      <RouteEnds origin={origin?.place ?? ''} destination={laterStops.at(-1)?.place ?? ''} />
       <Inline gap="xs">
         {TRIP_STEPS.map((step, index) => (
           <Column key={step} fill>

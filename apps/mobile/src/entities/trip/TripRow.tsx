@@ -26,7 +26,7 @@ export function useDescribeTrip(): (trip: Trip) => RowProps {
         .filter(Boolean)
         .join(' · '),
       subtitle: places.join(' → ') || t('trips.route.none'),
-      trailing: <TripStatusBadge trip={trip} />,
+      badge: <TripStatusBadge trip={trip} />,
     };
   };
 }

@@ -3,9 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PayeeAccount } from '@/entities/pix';
 import { VehicleRow } from '@/entities/vehicle';
 import { useRecord, useWorkspace } from '@/shared/session';
-import { Card, RowGroup, Section, ValueRow } from '@/shared/ui';
+import { RowGroup } from '@/shared/ui';
 import { PersonDetailScreen } from '@/widgets/people';
 import { RecordScreen } from '@/widgets/screen';
 
@@ -20,10 +21,8 @@ export function AggregateDetailPage(): ReactNode {
 }
 
 function AggregateDetail({ aggregate }: { aggregate: Aggregate }): ReactNode {
-  const { t } = useTranslation();
   const canReadAccount = canRead(useWorkspace().role, 'aggregateBankAccounts');
   const vehicle = useRecord('vehicles', aggregate.vehicleId).data;
-  const bankAccount = useRecord('aggregateBankAccounts', canReadAccount ? aggregate.id : null).data;
 
   return (
     <PersonDetailScreen collection="aggregates" person={aggregate}>
@@ -32,14 +31,7 @@ function AggregateDetail({ aggregate }: { aggregate: Aggregate }): ReactNode {
           <VehicleRow vehicle={vehicle} />
         </RowGroup>
       )}
-      {canReadAccount && (
-        <Section title={t('trips.aggregates.payment')}>
-          <Card>
-            <ValueRow label={t('trips.aggregates.bankInfo')} value={bankAccount?.bankInfo || '—'} />
-            <ValueRow label={t('trips.aggregates.pixKey')} value={bankAccount?.pixKey?.value ?? '—'} />
-          </Card>
-        </Section>
-      )}
+      {canReadAccount && <PayeeAccount aggregateId={aggregate.id} />}
     </PersonDetailScreen>
   );
 }

@@ -22,6 +22,7 @@ import {
   ButtonRow,
   Card,
   DetailHeader,
+  GlovedContext,
   Notice,
   Row,
   RowGroup,
@@ -36,9 +37,11 @@ export function ConferenceDetailPage(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <RecordScreen title={t('conferences.detail.title')} query={useConference(id)}>
-      {(conference) => <ConferenceDetail conference={conference} />}
-    </RecordScreen>
+    <GlovedContext value>
+      <RecordScreen title={t('conferences.detail.title')} query={useConference(id)}>
+        {(conference) => <ConferenceDetail conference={conference} />}
+      </RecordScreen>
+    </GlovedContext>
   );
 }
 
@@ -61,11 +64,10 @@ function ConferenceDetail({ conference }: { conference: LocalConference }): Reac
               label: t('conferences.detail.sharePdf'),
               icon: 'share-outline',
               variant: 'secondary',
-              isGloved: true,
               isLoading: share.isRunning,
               onPress: share.run,
             },
-            { label: t('common.actions.done'), isGloved: true, onPress: goBack },
+            { label: t('common.actions.done'), onPress: goBack },
           ]}
         />
       }

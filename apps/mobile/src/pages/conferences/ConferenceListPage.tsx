@@ -15,7 +15,7 @@ import { DraftSection, FindLoadSheet } from '@/features/conferences';
 import { useRouteFilter } from '@/shared/navigation';
 import { useLocalQuery, usePagedQuery } from '@/shared/session';
 import { useOutboxItems } from '@/shared/session/useOutbox';
-import { Button, FilterChips } from '@/shared/ui';
+import { Button, FilterChips, GlovedContext } from '@/shared/ui';
 import { ListScreen } from '@/widgets/screen';
 
 const FILTERS = ['loading', 'delivery', 'recent'] as const;
@@ -51,7 +51,7 @@ export function ConferenceListPage(): ReactNode {
   const items = filter === 'recent' ? conferences : loads;
 
   return (
-    <>
+    <GlovedContext value>
       <ListScreen<Load | LocalConference>
         isTab
         title={t('common.tabs.conference')}
@@ -74,7 +74,6 @@ export function ConferenceListPage(): ReactNode {
           <Button
             label={t('conferences.list.scan')}
             icon="barcode-outline"
-            isGloved
             onPress={() => setIsScanning(true)}
           />
         }
@@ -92,6 +91,6 @@ export function ConferenceListPage(): ReactNode {
         <DraftSection />
       </ListScreen>
       {isScanning && <FindLoadSheet onDismiss={() => setIsScanning(false)} />}
-    </>
+    </GlovedContext>
   );
 }

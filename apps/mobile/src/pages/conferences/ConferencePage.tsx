@@ -25,7 +25,7 @@ import { Input } from '@/shared/form';
 import { goBack } from '@/shared/navigation';
 import { useRecord, useWorkspace } from '@/shared/session';
 import { useOutboxState } from '@/shared/session/useOutbox';
-import { EmptyState, IconButton } from '@/shared/ui';
+import { EmptyState, GlovedContext, IconButton } from '@/shared/ui';
 import { RecordScreen, Screen } from '@/widgets/screen';
 
 export function ConferencePage(): ReactNode {
@@ -33,9 +33,11 @@ export function ConferencePage(): ReactNode {
   const { loadId, stage } = useLocalSearchParams<{ loadId: string; stage?: string }>();
   const requestedStage = CONFERENCE_STAGES.find((value) => value === stage);
   return (
-    <RecordScreen title={t('conferences.detail.title')} query={useRecord('loads', loadId)}>
-      {(load) => <StageGate key={`${loadId}/${stage}`} load={load} requestedStage={requestedStage} />}
-    </RecordScreen>
+    <GlovedContext value>
+      <RecordScreen title={t('conferences.detail.title')} query={useRecord('loads', loadId)}>
+        {(load) => <StageGate key={`${loadId}/${stage}`} load={load} requestedStage={requestedStage} />}
+      </RecordScreen>
+    </GlovedContext>
   );
 }
 

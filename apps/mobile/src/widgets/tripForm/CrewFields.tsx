@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { NewDriverSheet } from '@/features/drivers';
 import { TripDriverField, TripVehicleField } from '@/features/trips';
 import { NewVehicleSheet } from '@/features/vehicles';
-import type { CreateSheetProps, Form } from '@/shared/form';
+import type { CreateSheetProps, Form, PickerFieldProps } from '@/shared/form';
 import { useRecord, useWorkspace } from '@/shared/session';
 
 /** The vehicle, its trailers and the driver. */
@@ -19,12 +19,10 @@ export function CrewFields({ form: { control } }: { form: Form<TripFormValues> }
   const isTrailerShown = (index: number): boolean =>
     trailerIds[index] !== null || (canTow && trailerIds.indexOf(null) === index);
 
-  const createVehicle = canWrite(role, 'vehicles')
-    ? {
-        label: t('fleet.vehicle.new'),
-        renderSheet: (props: CreateSheetProps) => <NewVehicleSheet {...props} />,
-      }
-    : undefined;
+  const getCreateVehicle = (kind?: 'trailer'): PickerFieldProps<TripFormValues>['create'] =>
+    canWrite(role, 'vehicles')
+      ? { label: t('fleet.vehicle.new'), renderSheet: (props) => <NewVehicleSheet {...props} kind={kind} /> }
+      : undefined;
   const createDriver = canWrite(role, 'drivers')
     ? {
         label: t('trips.drivers.new'),
@@ -38,7 +36,7 @@ export function CrewFields({ form: { control } }: { form: Form<TripFormValues> }
         control={control}
         name="vehicleId"
         label={t('trips.fields.vehicle')}
-        create={createVehicle}
+        create={getCreateVehicle()}
       />
       {trailerIds.map(
         (_, index) =>
@@ -50,7 +48,7 @@ export function CrewFields({ form: { control } }: { form: Form<TripFormValues> }
               name={`trailerIds.${index}`}
               label={t('trips.fields.trailer', { position: index + 1 })}
               isOptional
-              create={createVehicle}
+              create={getCreateVehicle('trailer')}
             />
           ),
       )}

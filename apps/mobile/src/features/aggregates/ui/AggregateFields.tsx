@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, TextField } from '@/shared/form';
+import { FieldRow, TaxIdField, TextField } from '@/shared/form';
 
 /** The fields that identify an aggregate. */
 export function AggregateFields({ control }: { control: Control<AggregateInput> }): ReactNode {
@@ -11,7 +11,7 @@ export function AggregateFields({ control }: { control: Control<AggregateInput> 
   return (
     <>
       <TextField control={control} name="name" kind="name" label={t('trips.people.name')} />
-      <TextField control={control} name="taxId" kind="code" label={t('trips.aggregates.taxId')} />
+      <TaxIdField control={control} name="taxId" label={t('trips.aggregates.taxId')} />
       <FieldRow>
         <TextField
           control={control}

@@ -30,7 +30,7 @@ export function ConferenceAttachments({
     onSheetToggle(nextSheet !== null);
   }
   const closeSheet = (): void => showSheet(null);
-  const doneButton = <Button label={t('common.actions.done')} isGloved onPress={closeSheet} />;
+  const doneButton = <Button label={t('common.actions.done')} onPress={closeSheet} />;
 
   return (
     <>
@@ -40,14 +40,12 @@ export function ConferenceAttachments({
             label: photosLabel,
             icon: 'camera-outline',
             variant: 'secondary',
-            isGloved: true,
             onPress: () => showSheet({ kind: 'photos' }),
           },
           {
             label: t('conferences.check.note'),
             icon: 'create-outline',
             variant: 'secondary',
-            isGloved: true,
             onPress: () => showSheet({ kind: 'note', initialNote: draft.note }),
           },
         ]}

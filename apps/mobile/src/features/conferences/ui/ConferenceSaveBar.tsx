@@ -87,7 +87,7 @@ export function ConferenceSaveBar({ editor, onSheetToggle }: ConferenceSaveBarPr
 
   return (
     <>
-      <ButtonRow buttons={buttons.map((button) => ({ ...button, isGloved: true }))} />
+      <ButtonRow buttons={buttons} />
       {isSheetOpen && (
         <DiscrepancySheet editor={editor} onSaved={showSavedCheck} onDismiss={() => toggleSheet(false)} />
       )}

@@ -38,7 +38,6 @@ export function DiscrepancySheet({ editor, onSaved, onDismiss }: DiscrepancyShee
           {!noteErrorCode && <ActionError action={save} />}
           <Button
             label={t('conferences.check.confirmDiscrepancy')}
-            isGloved
             isLoading={save.isRunning}
             onPress={save.run}
           />

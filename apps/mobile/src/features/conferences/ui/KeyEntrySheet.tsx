@@ -122,8 +122,8 @@ function KeyEntryForm({ onKey, onDismiss }: Omit<KeyEntrySheetProps, 'feedback'>
       )}
       <ButtonRow
         buttons={[
-          { label: t('common.actions.done'), variant: 'secondary', isGloved: true, onPress: onDismiss },
-          { label: t('conferences.scanner.addKey'), isGloved: true, onPress: () => submitText(text) },
+          { label: t('common.actions.done'), variant: 'secondary', onPress: onDismiss },
+          { label: t('conferences.scanner.addKey'), onPress: () => submitText(text) },
         ]}
       />
     </>

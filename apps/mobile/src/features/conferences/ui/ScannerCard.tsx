@@ -127,7 +127,7 @@ export function ScannerCard({
           </View>
         )}
       </View>
-      <Inline justify="space-between" style={styles.controls}>
+      <Inline justify="space-between" wrap style={styles.controls}>
         <ViewfinderButton
           icon="keypad"
           label={t('conferences.scanner.typeKey')}
@@ -166,7 +166,7 @@ const useStyles = defineStyles((palette) => ({
   },
   aimingLine: { height: 2, backgroundColor: palette.accent },
   // Opaque, so that the labels stay legible over a white invoice.
-  controls: { paddingHorizontal: spacing.xl, backgroundColor: palette.summary },
+  controls: { rowGap: 0, paddingHorizontal: spacing.xl, backgroundColor: palette.summary },
   feedback: {
     position: 'absolute',
     top: spacing.xs,

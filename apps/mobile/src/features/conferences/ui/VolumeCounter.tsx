@@ -5,11 +5,14 @@ import { TextInput, useWindowDimensions } from 'react-native';
 
 import { describeVolumeCount } from '@/entities/conference';
 import { defineStyles, usePalette } from '@/shared/theme';
-import { Card, Column, Icon, Inline, MAX_FONT_SCALE, Text, Touchable } from '@/shared/ui';
+import { Card, Column, Icon, Inline, MAX_FONT_SCALE, Text, Touchable, useHasLargeText } from '@/shared/ui';
 
 import type { ConferenceEditor } from '../model/useConferenceDraft';
 
 const MAX_DIGIT_COUNT = 8;
+
+/** A longer count leaves no room for the title beside it. */
+const MAX_INLINE_DIGIT_COUNT = 3;
 
 /** The width of one figure at the `display` size, rounded up. */
 const DIGIT_WIDTH = 20;
@@ -28,6 +31,9 @@ export function VolumeCounter({
   const palette = usePalette();
   const digitWidth = DIGIT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const text = String(draft.volumesCounted ?? '');
+  const digitCount = Math.max(text.length, String(comparison.volumesExpected).length);
+  const isStacked = useHasLargeText() || digitCount > MAX_INLINE_DIGIT_COUNT;
+  const inlineWidth = Math.max(touchTargets.gloved, digitCount * digitWidth + spacing.md);
   const isMatching = comparison.volumesCounted === comparison.volumesExpected;
 
   function typeCount(typedText: string): void {
@@ -49,8 +55,8 @@ export function VolumeCounter({
 
   return (
     <Card>
-      <Inline gap="xs">
-        <Column gap="none" fill>
+      <Inline gap="xs" wrap={isStacked}>
+        <Column gap="none" fill={!isStacked} style={isStacked && styles.stackedTitle}>
           <Text weight="semibold">{t('conferences.volumes.title')}</Text>
           <Text
             aria-live="polite"
@@ -77,10 +83,7 @@ export function VolumeCounter({
           maxLength={MAX_DIGIT_COUNT}
           selectTextOnFocus
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[
-            styles.input,
-            { width: Math.max(touchTargets.gloved, text.length * digitWidth + spacing.md) },
-          ]}
+          style={[styles.input, isStacked ? styles.stackedInput : { width: inlineWidth }]}
         />
         {buildStepButton(1)}
       </Inline>
@@ -97,6 +100,8 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.surfaceVariant,
   },
+  stackedTitle: { width: '100%', marginBottom: spacing.xs },
+  stackedInput: { flex: 1, minWidth: 0 },
   input: {
     height: touchTargets.gloved,
     padding: 0,

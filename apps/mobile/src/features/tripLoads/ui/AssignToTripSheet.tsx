@@ -29,7 +29,7 @@ export function AssignToTripSheet({ load, onDismiss }: { load: Load; onDismiss()
     <PickerSheet
       title={t('trips.loads.assignTitle', { reference })}
       query={listPlannedTrips}
-      describeItem={(trip) => ({ ...describeTrip(trip), trailing: null })}
+      describeItem={(trip) => ({ ...describeTrip(trip), badge: undefined })}
       empty={{
         icon: 'navigate-outline',
         title: t('trips.loads.noPlannedTripTitle'),

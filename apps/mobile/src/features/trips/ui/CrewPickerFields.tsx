@@ -10,9 +10,9 @@ import { Badge } from '@/shared/ui';
 
 type CrewPickerProps = PickerFieldProps<TripFormValues>;
 
-function BusyBadge({ reference }: { reference: string | null }): ReactNode {
+function BusyBadge({ reference }: { reference: string }): ReactNode {
   const { t } = useTranslation();
-  return reference && <Badge label={t('trips.form.busy', { reference })} tone="warning" />;
+  return <Badge label={t('trips.form.busy', { reference })} tone="warning" />;
 }
 
 /** Lists motor vehicles, or trailers, and marks those on a started trip. */
@@ -29,7 +29,7 @@ export function TripVehicleField({
       query={isTrailer ? listTrailerChoices : listMotorVehicleChoices}
       describeItem={(vehicle) => ({
         ...describeVehicle(vehicle),
-        trailing: <BusyBadge reference={vehicle.busyTripReference} />,
+        badge: vehicle.busyTripReference && <BusyBadge reference={vehicle.busyTripReference} />,
       })}
       empty={{
         icon: 'truck-outline',
@@ -51,7 +51,7 @@ export function TripDriverField(props: CrewPickerProps): ReactNode {
       query={listDriverChoices}
       describeItem={(driver) => ({
         ...describePerson(driver),
-        trailing: <BusyBadge reference={driver.busyTripReference} />,
+        badge: driver.busyTripReference && <BusyBadge reference={driver.busyTripReference} />,
       })}
       empty={{
         icon: 'person-outline',

@@ -28,13 +28,13 @@ export function InitialRouteFields({
         <PlaceField
           control={control}
           name="origin.place"
-          label={t('trips.list.from')}
+          label={t('trips.fields.origin')}
           onTyped={() => {
             setValue('origin.latitude', null);
             setValue('origin.longitude', null);
           }}
         />
-        <PlaceField control={control} name="destination" label={t('trips.list.to')} />
+        <PlaceField control={control} name="destination" label={t('trips.fields.destination')} />
       </FieldRow>
       <PositionButton
         onFound={({ place, latitude, longitude }) =>

@@ -6,12 +6,12 @@ import { StyleSheet } from 'react-native';
 
 import { useFeedback } from '@/shared/feedback';
 import { useFormatter } from '@/shared/i18n';
-import { Button, Card, Section, Sheet, Text } from '@/shared/ui';
+import { Card, Section, Sheet, Text } from '@/shared/ui';
 
 import { useRouteActions } from '../model/useRouteActions';
 import { StopList } from './StopList';
 import { StopMenu } from './StopMenu';
-import { StopRow } from './StopRow';
+import { HiddenStopsRow, StopRow } from './StopRow';
 
 /** A dragged stop cannot scroll the trip's screen, so a longer route is reordered in a sheet. */
 const MAX_INLINE_STOP_COUNT = 7;
@@ -77,7 +77,7 @@ export function RouteSection({ trip, onEditStop }: RouteSectionProps): ReactNode
   );
 }
 
-/** The first two and the last two stops, around a button that opens the whole route. */
+/** The first two and the last two stops, around a row that opens the whole route. */
 function RouteSummary({
   stops,
   onPressStop,
@@ -100,12 +100,7 @@ function RouteSummary({
   return (
     <>
       {stops.slice(0, 2).map(renderStop)}
-      <Button
-        label={t('trips.route.showAll', { total: stops.length })}
-        variant="secondary"
-        onPress={onShowAll}
-        style={styles.showAllButton}
-      />
+      <HiddenStopsRow label={t('trips.route.showAll', { total: stops.length })} onPress={onShowAll} />
       {stops.slice(-2).map(renderStop)}
     </>
   );
@@ -113,5 +108,4 @@ function RouteSummary({
 
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: 0, paddingVertical: spacing.sm, gap: 0 },
-  showAllButton: { marginHorizontal: spacing.md },
 });

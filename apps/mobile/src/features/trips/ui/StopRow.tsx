@@ -68,6 +68,25 @@ export function StopRow({ stop, isFirst, isLast, onPress, dragging }: StopRowPro
   );
 }
 
+/** Stands for the stops that a shortened timeline leaves out. */
+export function HiddenStopsRow({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Inline gap="md" align="stretch" style={styles.row}>
+      <View style={styles.gapMarker}>
+        <View style={styles.gapDot} />
+        <View style={styles.gapDot} />
+        <View style={styles.gapDot} />
+      </View>
+      <Touchable onPress={() => onPress()} style={styles.description}>
+        <Text variant="detail" weight="semibold" color="primary">
+          {label}
+        </Text>
+      </Touchable>
+    </Inline>
+  );
+}
+
 function DragHandle({ place, dragging }: { place: string; dragging: StopDragging }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -106,6 +125,8 @@ const useStyles = defineStyles((palette) => ({
   },
   firstMarker: { borderColor: palette.text, backgroundColor: palette.text },
   lastMarker: { backgroundColor: palette.accent },
+  gapMarker: { width: MARKER_SIZE, alignItems: 'center', justifyContent: 'space-evenly' },
+  gapDot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: palette.fieldBorder },
   description: {
     flex: 1,
     minHeight: touchTargets.standard + spacing.xs,
