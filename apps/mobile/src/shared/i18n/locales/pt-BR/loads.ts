@@ -83,7 +83,7 @@ export const loads: typeof english = {
     wrongLength: '{{length}} dígitos em vez de 44',
     wrongCharacters: 'Não é uma chave de nota válida',
     wrongCheckDigit: 'Dígito verificador errado',
-    onOtherLoad: 'Também está na {{reference}}',
+    onOtherLoad: 'Também na {{reference}}',
   },
   detail: {
     title: 'Carga',
