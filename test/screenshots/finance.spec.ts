@@ -40,7 +40,7 @@ captureScreens('finance links and history', 'manager', async ({ app, demo, texts
   await capture('entry-paid', `/finance/${paidEntry.id}`);
   await app.press(new RegExp(`^${finance.history.reverse} `));
   await capture('entry-reversal');
-  await app.press(common.actions.cancel);
+  await app.press(common.actions.close);
   await capture('entry-edit-automatic', `/finance/${paidEntry.id}/edit`);
 
   await app.open(`/finance/${demo.examples.entries.partial.id}`);

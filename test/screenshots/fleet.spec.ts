@@ -4,6 +4,7 @@ captureScreens('fleet', 'fleet', async ({ app, demo, texts, capture }) => {
   const { fleet, common } = texts;
   const vehicleId = demo.examples.vehicle.id;
   await capture('fleet-list', '/fleet');
+  await capture('fleet-archived', '/fleet?filter=archived');
   await capture('vehicle-form', '/vehicles/new');
   await capture('vehicle-detail', `/vehicles/${vehicleId}`);
   await app.press(fleet.odometer.update);

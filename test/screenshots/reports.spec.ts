@@ -13,6 +13,8 @@ captureScreens('reports', 'manager', async ({ app, demo, texts: { reports, commo
   await capture('reports-month');
   await scrollToTitle(reports.titles.trips);
   await capture('reports-vehicles');
+  await scrollToTitle(reports.titles.aging);
+  await capture('reports-aging');
   await scrollToTitle(reports.titles.customers);
   await capture('reports-customers');
   await app.press(reports.seeAll.replace('{{rowCount}}', String(demo.records.customers.length)));
@@ -24,6 +26,9 @@ captureScreens('reports', 'manager', async ({ app, demo, texts: { reports, commo
   await capture('reports-year');
   await app.press(reports.presets.custom, 'tab');
   await capture('reports-period');
+  await app.press(common.actions.close);
+  await app.press(reports.bases.dueDate.label);
+  await capture('reports-basis');
   await app.press(common.actions.close);
   await app.press(reports.export.title);
   await capture('reports-export');

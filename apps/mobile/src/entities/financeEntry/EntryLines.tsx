@@ -15,7 +15,7 @@ interface PartyLineProps {
 export function PartyLine({ partyName, cents, amountColor }: PartyLineProps): ReactNode {
   const { formatMoney } = useFormatter();
   return (
-    <Inline gap="none" align="flex-start" wrap style={styles.line}>
+    <Inline gap="none" align="flex-start" wrap>
       <Text weight="semibold" numberOfLines={useHasLargeText() ? 2 : 1} style={styles.name}>
         {partyName}
       </Text>
@@ -44,8 +44,7 @@ export function CaptionLine({ caption, children }: PropsWithChildren<{ caption: 
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: spacing.md },
-  name: { flexGrow: 1, flexBasis: 130 },
+  name: { flexGrow: 1, flexBasis: 130, marginRight: spacing.sm },
   caption: { flexGrow: 1, flexBasis: 110 },
   wideCaption: { flexGrow: 1, flexBasis: 150 },
 });

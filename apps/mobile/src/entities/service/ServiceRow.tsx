@@ -6,7 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { SyncBadge } from '@/entities/outbox';
 import { useFormatter } from '@/shared/i18n';
 import { useToday } from '@/shared/session';
-import { Badge, Column, Icon, type IconName, Inline, memoizeRow, Row, Text } from '@/shared/ui';
+import {
+  Badge,
+  Column,
+  Icon,
+  type IconName,
+  Inline,
+  memoizeRow,
+  Row,
+  Text,
+  useHasLargeText,
+} from '@/shared/ui';
 
 import type { ServiceItem } from './useServiceItems';
 
@@ -35,12 +45,15 @@ export const ServiceRow = memoizeRow(function ServiceRow({ item }: { item: Servi
   const { t } = useTranslation();
   const { formatDate, formatDayAndMonth, formatDistance, formatMoney } = useFormatter();
   const { service } = item;
+  const hasLargeText = useHasLargeText();
+  const badge = (item.syncState !== 'synced' || service.voidedAt) && <ServiceBadge item={item} />;
   const isRecent = countDaysBetween(service.date, useToday()) < YEARLESS_DAY_COUNT;
   return (
     <Row
       title={t(`fleet.serviceTypes.${service.type}`)}
       subtitle={`${isRecent ? formatDayAndMonth(service.date) : formatDate(service.date)} · ${formatDistance(service.odometerKm)}`}
-      icon={SERVICE_ICONS[service.type]}
+      icon={hasLargeText ? undefined : SERVICE_ICONS[service.type]}
+      badge={hasLargeText && badge}
       tone={service.type === 'refuelling' || service.voidedAt ? 'neutral' : 'brand'}
       trailing={
         <Column gap="xs" align="flex-end">
@@ -52,7 +65,7 @@ export const ServiceRow = memoizeRow(function ServiceRow({ item }: { item: Servi
               </Text>
             )}
           </Inline>
-          <ServiceBadge item={item} />
+          {!hasLargeText && badge}
         </Column>
       }
       onPress={() => router.push(`/fleet/services/${service.id}`)}

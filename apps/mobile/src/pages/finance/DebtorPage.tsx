@@ -69,7 +69,7 @@ function Debtor({ partyKey, oldestEntry, entries }: DebtorProps): ReactNode {
     >
       <DetailHeader
         headline={partyName}
-        subtitle={[customer?.phone, customer?.email].filter(Boolean).join(' · ')}
+        subtitle={[customer?.phone, customer?.email].filter(Boolean).join('\n')}
       />
       <TotalCard
         label={`${t('finance.summary.overdue')} · ${t('finance.entryCount', { count: entries.length })}`}

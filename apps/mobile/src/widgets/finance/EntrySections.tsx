@@ -17,6 +17,7 @@ export function EntryAmounts({ entry }: { entry: FinanceEntry }): ReactNode {
   const { formatMoney } = useFormatter();
   const { amountCents, paidCents, writtenOffCents } = entry;
   const isOpen = isOpenEntry(entry);
+  const displayCents = getEntryDisplayCents(entry);
   const paidLabel = t(`finance.summary.paid.${entry.kind}`);
   const lines = [
     [t('finance.detail.total'), amountCents + writtenOffCents],
@@ -26,11 +27,8 @@ export function EntryAmounts({ entry }: { entry: FinanceEntry }): ReactNode {
   ] as const;
 
   return (
-    <TotalCard
-      label={t(`finance.detail.amountLabels.${getEntryDisplayStatus(entry)}`)}
-      cents={getEntryDisplayCents(entry)}
-    >
-      {(paidCents > 0 || (isOpen && writtenOffCents > 0)) &&
+    <TotalCard label={t(`finance.detail.amountLabels.${getEntryDisplayStatus(entry)}`)} cents={displayCents}>
+      {displayCents !== amountCents + writtenOffCents &&
         lines.map(
           ([label, cents]) => cents > 0 && <ValueRow key={label} label={label} value={formatMoney(cents)} />,
         )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type FinanceSummary, TotalCard } from '@/entities/financeEntry';
 import { useFormatter } from '@/shared/i18n';
-import { Inline, Text } from '@/shared/ui';
+import { Inline, Text, useHasLargeText } from '@/shared/ui';
 
 const SEGMENTS = [
   { period: 'later', color: summaryColors.success },
@@ -17,6 +17,7 @@ export function OpenBalanceCard({ summary }: { summary: FinanceSummary }): React
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { overdue, dueToday, later } = summary;
+  const separator = useHasLargeText() ? '\n' : ' ';
   const count = overdue.count + dueToday.count + later.count;
 
   return (
@@ -36,7 +37,7 @@ export function OpenBalanceCard({ summary }: { summary: FinanceSummary }): React
       <Inline gap="xs" justify="space-between" wrap>
         {SEGMENTS.map(({ period }) => (
           <Text key={period} variant="caption" color="muted">
-            {t(`finance.summary.${period}`)} {formatNumber(summary[period].cents / 100, 0)}
+            {t(`finance.summary.${period}`) + separator + formatNumber(summary[period].cents / 100, 0)}
           </Text>
         ))}
       </Inline>

@@ -17,7 +17,7 @@ export function FigureRow({ label, value, share, onPress, children }: FigureRowP
   const hasLargeText = useHasLargeText();
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={styles.row}>
-      <Inline gap="none" justify="flex-end" wrap style={styles.line}>
+      <Inline gap="none" justify="flex-end" wrap>
         <Inline style={styles.label}>
           {children ?? (
             <Text variant="detail" color="muted" numberOfLines={hasLargeText ? 2 : 1} fill>
@@ -49,7 +49,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  line: { columnGap: spacing.sm },
-  label: { flexGrow: 1, flexBasis: 105 },
+  label: { flexGrow: 1, flexBasis: 100, marginRight: spacing.sm },
   value: { minWidth: 64 },
 });

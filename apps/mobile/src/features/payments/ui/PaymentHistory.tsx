@@ -71,17 +71,20 @@ function PaymentRow({ payment, isEffective }: { payment: Payment; isEffective: b
       title={amount}
       titleColor={isEffective ? 'text' : 'muted'}
       subtitle={details.filter(Boolean).join(' · ')}
+      badge={
+        !isEffective && (
+          <Badge
+            label={t(isReversal ? 'finance.history.reversal' : 'finance.history.reversed')}
+            tone="neutral"
+          />
+        )
+      }
       trailing={
-        isEffective ? (
+        isEffective && (
           <TextButton
             label={t('finance.history.reverse')}
             accessibilityLabel={`${t('finance.history.reverse')} ${amount}`}
             onPress={reverse.run}
-          />
-        ) : (
-          <Badge
-            label={t(isReversal ? 'finance.history.reversal' : 'finance.history.reversed')}
-            tone="neutral"
           />
         )
       }

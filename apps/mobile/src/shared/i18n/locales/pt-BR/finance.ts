@@ -306,9 +306,9 @@ export const finance: typeof english = {
     action: 'Cobrar',
     title: 'Lembrete de pagamento',
     recipient: 'O e-mail vai para {{email}}.',
-    send: 'Enviar e-mail',
+    send: 'Enviar',
     sent: 'Cobrança enviada por e-mail',
-    mark: 'Marcar cobrança como enviada',
+    mark: 'Marcar como enviada',
     marked: 'Cobrança marcada como enviada',
   },
   notes: {
