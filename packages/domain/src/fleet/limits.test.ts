@@ -31,10 +31,10 @@ test.each([
   [
     'an odometer',
     LIMITS.quantity,
-    'common.numberTooLarge',
+    'common.quantityTooLarge',
     (odometerKm) => vehicleInputSchema.safeParse(buildVehicleInput({ odometerKm })),
   ],
-  ['a plan’s days', 3_650, 'common.numberTooLarge', (everyDays) => parsePlan({ everyDays })],
+  ['a plan’s days', 3_650, 'common.tooManyDays', (everyDays) => parsePlan({ everyDays })],
   ['a plan’s last km', 50_000, 'fleet.lastKmAboveOdometer', (lastKm) => parsePlan({ lastKm })],
   [
     'a plan’s last date, in days from today,',

@@ -9,7 +9,7 @@ import { useAction, useFeedback } from '@/shared/feedback';
 import { useFormatter } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { useCompany } from '@/shared/session';
-import { Button, Card, Inline, Row, RowGroup, Text } from '@/shared/ui';
+import { Button, Card, Column, Inline, Row, RowGroup, Text } from '@/shared/ui';
 
 const QR_SIZE = 136;
 
@@ -42,9 +42,11 @@ export function PixCard({ amountCents, reference }: { amountCents: number; refer
       <Text weight="semibold">{t('finance.pix.amount', { amount: formatMoney(amountCents) })}</Text>
       <Inline gap="md">
         <PixQrCode payload={payload} />
-        <Text variant="caption" color="muted" numberOfLines={6} fill>
-          {payload}
-        </Text>
+        <Column fill>
+          <Text variant="caption" color="muted" numberOfLines={6}>
+            {payload}
+          </Text>
+        </Column>
       </Inline>
       <Button
         label={t('finance.pix.copy')}

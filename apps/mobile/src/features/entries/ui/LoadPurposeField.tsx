@@ -22,9 +22,9 @@ export function LoadPurposeField({ form }: { form: Form<EntryInput> }): ReactNod
   // Fills only what the user has left empty.
   useEffect(() => {
     if (!isShown) return;
-    if (customerId && !getValues('customerId')) setValue('customerId', customerId);
+    if (customerId && !getValues('customerId')) setValue('customerId', customerId, { shouldValidate: true });
     if (purpose === 'freight' && chargeCents && !getValues('amountCents'))
-      setValue('amountCents', chargeCents);
+      setValue('amountCents', chargeCents, { shouldValidate: true });
   }, [getValues, setValue, isShown, purpose, customerId, chargeCents]);
 
   function getHint(): string | undefined {
