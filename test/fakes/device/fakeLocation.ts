@@ -2,7 +2,7 @@ import type { LocationService } from '@/shared/services';
 
 export const FAKE_LOCATION_RESULTS = ['position', 'denied', 'timeout'] as const;
 
-export const FAKE_POSITION = { latitude: -22.9056, longitude: -47.0608, place: 'Campinas, SP' };
+const FAKE_POSITION = { latitude: -22.9056, longitude: -47.0608, place: 'Campinas, SP' };
 
 export interface FakeLocation extends LocationService {
   /** What the next `getCurrentPosition` call reports. */
