@@ -1,41 +1,33 @@
-import '../support/useWebChannel';
-
+import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
-import { setLogLevel } from 'firebase/firestore';
+/** The emulator and the simulation's process retain about 20 MB per run, so each batch starts its own. */
+const BATCH_RUN_COUNT = 100;
 
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
-import { runCleanups } from '../support/cleanups';
-import { runSimulation } from './runSimulation';
+const BATCH_COMMAND = ['dev/scripts/withBackend.ts', '--no-triggers', 'tsx', 'test/faults/runBatch.ts'];
 
 const { values: options } = parseArgs({
   options: { runs: { type: 'string', default: '100' }, seed: { type: 'string', default: '1' } },
 });
+const runCount = Number(options.runs);
+const firstSeed = Number(options.seed);
+if (!Number.isInteger(runCount) || runCount < 1 || !Number.isInteger(firstSeed))
+  throw new Error(
+    `--runs must be a positive integer and --seed an integer: ${options.runs}, ${options.seed}.`,
+  );
 
-// The SDK logs each injected disconnection.
-setLogLevel('silent');
-
-/** The emulator scans a whole collection for each query, so the companies of earlier runs would slow the next. */
-async function deleteAllDocuments(): Promise<void> {
-  const documentsPath = `emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-  await fetch(`http://${LOOPBACK_HOST}:${PORTS.firestore}/${documentsPath}`, { method: 'DELETE' });
+const failedBatches: string[] = [];
+for (let seed = firstSeed; seed < firstSeed + runCount; seed += BATCH_RUN_COUNT) {
+  const batchRunCount = Math.min(BATCH_RUN_COUNT, firstSeed + runCount - seed);
+  const { status } = spawnSync('tsx', [...BATCH_COMMAND, `${batchRunCount}`, `${seed}`], {
+    stdio: 'inherit',
+  });
+  if (status !== 0) failedBatches.push(`${seed} to ${seed + batchRunCount - 1}`);
 }
 
-async function runSimulations(runCount: number, firstSeed: number): Promise<void> {
-  let failureCount = 0;
-  for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
-    try {
-      await runSimulation(seed);
-      console.log(`Seed ${seed} passed`);
-    } catch (error) {
-      failureCount++;
-      console.error(`${error.message}\nReplay: npm run test:faults -- --runs 1 --seed ${seed}`);
-    }
-    await runCleanups();
-    await deleteAllDocuments();
-  }
-  console.log(`${runCount - failureCount} passed, ${failureCount} failed`);
-  process.exit(failureCount > 0 ? 1 : 0);
-}
-
-void runSimulations(Number(options.runs), Number(options.seed));
+console.log(
+  failedBatches.length === 0
+    ? `All ${runCount} runs passed`
+    : `Failures among seeds ${failedBatches.join(', ')}`,
+);
+process.exitCode = failedBatches.length === 0 ? 0 : 1;
