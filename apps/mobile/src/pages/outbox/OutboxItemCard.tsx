@@ -38,13 +38,13 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactNode {
 
   return (
     <Card>
-      <Inline justify="space-between">
+      <Inline>
         {isSending ? (
           <Badge label={t('conferences.outbox.sending')} tone="info" />
         ) : (
           <SyncBadge status={status} />
         )}
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" align="right" fill>
           {formatDateTime(record.createdAt)}
         </Text>
       </Inline>

@@ -117,7 +117,6 @@ export const common: typeof english = {
     noteTooLong: 'Use no máximo 2.000 caracteres.',
     notFound: 'Este registro não existe mais.',
     notPositive: 'Informe mais que zero.',
-    numberTooLarge: 'Este número é grande demais.',
     offline: 'Conecte-se para continuar.',
     percentTooLarge: 'Informe no máximo 100%.',
     permissionDenied: 'Ação não permitida. Seu acesso ou o registro pode ter mudado.',
