@@ -22,10 +22,8 @@ export function useDescribeTrip(): (trip: Trip) => RowProps {
     const places = [origin, laterStops.at(-1)].flatMap((stop) => stop?.place ?? []);
     return {
       icon: 'navigate-outline',
-      title: [formatReference('trips', trip.number), formatDayAndMonth(trip.plannedDate), trip.vehiclePlate]
-        .filter(Boolean)
-        .join(' · '),
-      subtitle: places.join(' → ') || t('trips.route.none'),
+      title: [formatReference('trips', trip.number), trip.vehiclePlate].filter(Boolean).join(' · '),
+      subtitle: `${formatDayAndMonth(trip.plannedDate)} · ${places.join(' → ') || t('trips.route.none')}`,
       badge: <TripStatusBadge trip={trip} />,
     };
   };
