@@ -72,6 +72,7 @@ test('switching tabs sends no query', async () => {
   await screen.findByRole('button', { name: 'Open quotes: 1' });
   // Each collection's changes are first paged through, with a limit, and then listened for, without one.
   await waitUntil(() => recordedQueries.filter((query) => !query.limit).length >= CACHED_COLLECTIONS.length);
+  await waitUntil(() => screen.queryByText(/^Loading history/) === null);
   const queryCount = recordedQueries.length;
 
   for (const tab of ['Trips', 'Conference', 'Finance', 'Fleet', 'Quotes']) await pressButton(tab, 'tab');

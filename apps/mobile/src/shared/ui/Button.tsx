@@ -23,7 +23,6 @@ export interface ButtonProps {
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
-  isGloved?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,7 +32,6 @@ export function Button({
   variant = 'primary',
   icon,
   isLoading = false,
-  isGloved,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -45,7 +43,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isGloved && styles.gloved, style]}
+      style={[styles.button, styles[variant], style]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden size={18} color={spinnerColor} />
@@ -111,7 +109,6 @@ const useStyles = defineStyles((palette) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
-  gloved: { minHeight: touchTargets.gloved },
   label: { flexShrink: 1, lineHeight: 20 },
   primary: { backgroundColor: palette.primary },
   secondary: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.border },
