@@ -47,13 +47,14 @@ test('a quote is e-mailed and accepted, and its load is completed, billed and ca
   expect(await company.list('companyRates')).toMatchObject([{ ratePerKm: 4 }]);
 });
 
-test('a load takes 2,000 pasted keys and refuses one more', async ({ app }) => {
+test('a load takes 2,000 pasted keys and refuses one more', async ({ app, page }) => {
   const company = await TestCompany.create();
   const keys = Array.from({ length: 2_000 }, (_, index) => buildInvoiceKey(index + 1));
   await app.signIn(company.manager);
   await app.open('/loads/new');
 
-  await app.fill('Invoice keys', keys.join('\n'));
+  await page.evaluate((text) => navigator.clipboard.writeText(text), keys.join('\n'));
+  await page.getByRole('textbox', { name: 'Invoice keys' }).press('ControlOrMeta+V');
   await app.expectText('Invoices · 2,000');
   await app.fill('Invoice keys', buildInvoiceKey(2_001));
   await app.expectText('A load takes at most 2,000 invoice keys.');
