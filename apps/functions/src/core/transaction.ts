@@ -7,6 +7,7 @@ import {
   RecordTransaction,
   type StoredDocument,
 } from '@eixo/domain';
+import DataLoader from 'dataloader';
 import {
   type DocumentSnapshot,
   FieldValue,
@@ -34,9 +35,13 @@ export class ServerTransaction extends RecordTransaction {
     actor: Actor,
     now: Date,
   ) {
-    const readDocument = async ({ collection, id }: RecordPath): Promise<StoredDocument | null> =>
-      readSnapshot(await firestoreTransaction.get(firestore.collection(collection).doc(id)));
-    super(readDocument, actor, now);
+    // Concurrent reads, such as those of a trip's loads, share one request.
+    const snapshotLoader = new DataLoader((paths: readonly RecordPath[]) =>
+      firestoreTransaction.getAll(
+        ...paths.map(({ collection, id }) => firestore.collection(collection).doc(id)),
+      ),
+    );
+    super((path) => snapshotLoader.load(path).then(readSnapshot), actor, now);
   }
 
   /** The company's stored records that match `refineQuery`. It does not see this transaction's writes. */
