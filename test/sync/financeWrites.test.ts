@@ -104,6 +104,12 @@ test('the rules accept the most instalments with every link', async () => {
   expect(await company.list('financeEntries')).toHaveLength(MAX_INSTALMENT_COUNT);
 });
 
+test('a write of many records is in the cache when it resolves', async () => {
+  const input = { ...toEntryInput(buildRecord('financeEntries', company.id)), instalmentCount: 60 };
+  await workspace.write((transaction) => createManualEntries(transaction, randomUUID(), input));
+  expect(await workspace.cache.listRecords('financeEntries')).toHaveLength(60);
+});
+
 test('the rules accept a reminder mark on the most entries', async () => {
   const financeEntries = Array.from({ length: MAX_ENTRIES_PER_REQUEST }, () =>
     buildRecord('financeEntries', company.id, { source: 'load', loadId: randomUUID() }),

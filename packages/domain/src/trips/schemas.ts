@@ -24,7 +24,7 @@ export type TripStatus = (typeof TRIP_STATUSES)[number];
 export const MAX_TRAILER_COUNT = 3;
 
 /** The limit of the manifest's schema. */
-export const MAX_CROSSED_STATE_COUNT = 25;
+const MAX_CROSSED_STATE_COUNT = 25;
 
 export const stopSchema = z.object({
   id: idSchema,

@@ -43,8 +43,9 @@ export function useLoadDescription(): (load: Load) => RowProps {
 
 export function LoadRow({
   load,
+  title = getLoadTitle(load),
   onPress = () => router.push(`/loads/${load.id}`),
-}: { load: Load } & Pick<RowProps, 'onPress'>): ReactNode {
+}: { load: Load } & Partial<Pick<RowProps, 'title' | 'onPress'>>): ReactNode {
   const describeLoad = useLoadDescription();
-  return <Row {...describeLoad(load)} onPress={onPress} />;
+  return <Row {...describeLoad(load)} title={title} onPress={onPress} />;
 }

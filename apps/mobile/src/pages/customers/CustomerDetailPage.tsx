@@ -1,4 +1,4 @@
-import { type Customer, formatTaxId } from '@eixo/domain';
+import { type Customer, formatReference, formatTaxId } from '@eixo/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -105,7 +105,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
               <Section title={t('customers.detail.recentLoads')}>
                 <RowGroup>
                   {loads.map((load) => (
-                    <LoadRow key={load.id} load={load} />
+                    <LoadRow key={load.id} load={load} title={formatReference('loads', load.number)} />
                   ))}
                 </RowGroup>
               </Section>

@@ -1,10 +1,20 @@
 import type { Actor, RecordPath, Role } from '@eixo/domain';
+import pTimeout from 'p-timeout';
 
 import { CacheDatabase } from '../database';
-import { callFunction, runRecordTransaction, sendRequest, type TransactionWork } from '../firebase';
+import {
+  callFunction,
+  REQUEST_TIMEOUT_MS,
+  runRecordTransaction,
+  sendRequest,
+  type TransactionWork,
+} from '../firebase';
 import { Outbox, OutboxTransport, PhotoStore } from '../outbox';
 import type { DataServices } from '../services/services';
 import { type Member, SyncEngine } from '../sync';
+
+/** Above this many records, paging through the company's changes is faster than one request per record. */
+const MAX_REFETCH_COUNT = 50;
 
 /** One member's access to their company's data: the cache to read from, and the paths to write through. */
 export class Workspace {
@@ -57,6 +67,10 @@ export class Workspace {
 
   /** The write has committed, so a failed refetch is not its failure: the next sync delivers the records. */
   private async refetchWrittenRecords(paths: RecordPath[]): Promise<void> {
-    await this.sync.refetchRecords(paths).catch(() => undefined);
+    const refetch =
+      paths.length > MAX_REFETCH_COUNT
+        ? pTimeout(this.sync.restart(), { milliseconds: REQUEST_TIMEOUT_MS })
+        : this.sync.refetchRecords(paths);
+    await refetch.catch(() => undefined);
   }
 }
