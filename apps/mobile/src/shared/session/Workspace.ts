@@ -1,14 +1,7 @@
 import type { Actor, RecordPath, Role } from '@eixo/domain';
-import pTimeout from 'p-timeout';
 
 import { CacheDatabase } from '../database';
-import {
-  callFunction,
-  REQUEST_TIMEOUT_MS,
-  runRecordTransaction,
-  sendRequest,
-  type TransactionWork,
-} from '../firebase';
+import { callFunction, runRecordTransaction, sendRequest, type TransactionWork } from '../firebase';
 import { Outbox, OutboxTransport, PhotoStore } from '../outbox';
 import type { DataServices } from '../services/services';
 import { type Member, SyncEngine } from '../sync';
@@ -69,7 +62,7 @@ export class Workspace {
   private async refetchWrittenRecords(paths: RecordPath[]): Promise<void> {
     const refetch =
       paths.length > MAX_REFETCH_COUNT
-        ? pTimeout(this.sync.restart(), { milliseconds: REQUEST_TIMEOUT_MS })
+        ? sendRequest(this.services, () => this.sync.restart())
         : this.sync.refetchRecords(paths);
     await refetch.catch(() => undefined);
   }
