@@ -1,4 +1,12 @@
-const ESM_ONLY_PACKAGES = ['@exodus/bytes', '@iconify-icons', 'p-timeout', 'p-limit', 'yocto-queue', 'uuid'];
+const ESM_ONLY_PACKAGES = [
+  '@exodus/bytes',
+  '@iconify-icons',
+  'p-timeout',
+  'p-limit',
+  'saxen',
+  'yocto-queue',
+  'uuid',
+];
 
 const NATIVE_SOURCE_PACKAGES = [
   '(jest-)?react-native',
