@@ -2,8 +2,8 @@ import type { CalendarDate, FinanceEntry, Quote, ReportFigure, Trip } from '@eix
 
 import { defineQuery, type PageParams, Sql, sql } from '@/shared/database';
 
-import { selectCustomerLedger, selectLedger, selectVehicleLedger } from './ledger';
-import { matchAgingBucket, matchDeliveredTrips, matchStartedTrips, selectQuoteOutcomes } from './queries';
+import { selectLedger } from './ledger';
+import { matchAgingBucket, matchQuoteOutcome, matchStartedTrips, selectVehicleDistances } from './queries';
 
 interface FigureSource {
   collection: 'financeEntries' | 'trips' | 'quotes';
@@ -18,13 +18,6 @@ function selectLedgerRows(ledger: Sql): FigureSource {
   };
 }
 
-function selectTripRows(dateColumn: Sql, condition: Sql): FigureSource {
-  return {
-    collection: 'trips',
-    rows: sql`SELECT id, id AS record_id, ${dateColumn} AS date, total_km AS amount FROM trips WHERE ${condition}`,
-  };
-}
-
 function getFigureSource(target: ReportFigure, today: CalendarDate): FigureSource {
   switch (target.figure) {
     case 'revenue':
@@ -32,25 +25,31 @@ function getFigureSource(target: ReportFigure, today: CalendarDate): FigureSourc
     case 'costs':
       return selectLedgerRows(selectLedger('payable', target));
     case 'unlinkedRevenue':
-      return selectLedgerRows(selectCustomerLedger(null, target));
+      return selectLedgerRows(selectLedger('receivable', target, null));
     case 'customerRevenue':
-      return selectLedgerRows(selectCustomerLedger(target.customerId, target));
+      return selectLedgerRows(selectLedger('receivable', target, target.customerId));
     case 'vehicleCosts':
-      return selectLedgerRows(selectVehicleLedger(target.vehicleId, target));
+      return selectLedgerRows(selectLedger('payable', target, target.vehicleId));
     case 'vehicleDistance':
-      return selectTripRows(
-        sql`delivered_date`,
-        sql`${matchDeliveredTrips(target)} AND (+vehicle_id = ${target.vehicleId}
-          OR instr(' ' || trailer_ids || ' ', ${` ${target.vehicleId} `}) > 0)`,
-      );
+      return {
+        collection: 'trips',
+        rows: sql`
+          SELECT trip_id AS id, trip_id AS record_id, delivered_date AS date, total_km AS amount
+          FROM (${selectVehicleDistances(target.vehicleId, target)})`,
+      };
     case 'trips':
-      return selectTripRows(sql`started_date`, matchStartedTrips(target));
+      return {
+        collection: 'trips',
+        rows: sql`
+          SELECT id, id AS record_id, started_date AS date, total_km AS amount FROM trips
+          WHERE ${matchStartedTrips(target)}`,
+      };
     case 'quotes':
       return {
         collection: 'quotes',
         rows: sql`
           SELECT id, id AS record_id, quote_date AS date, total_cents AS amount
-          FROM (${selectQuoteOutcomes({ ...target, today })}) WHERE outcome = ${target.outcome}`,
+          FROM quotes WHERE ${matchQuoteOutcome(target.outcome, { ...target, today })}`,
       };
     case 'aging':
       return {

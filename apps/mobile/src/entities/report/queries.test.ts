@@ -7,7 +7,7 @@ import {
   type ReportFigure,
 } from '@eixo/domain';
 
-import type { CacheDatabase } from '@/shared/database';
+import { type CacheDatabase, sql } from '@/shared/database';
 
 import { generateCompany } from '../../../../../dev/seed/generateCompany';
 import { buildRecord, getRelativeDate } from '../../../../../dev/seed/recordBuilders';
@@ -237,6 +237,75 @@ test('a vehicle with costs and no distance has no cost per km', async () => {
     { costCents: 100_000, centsPerKm: null },
   ]);
 });
+
+describe.each(REPORT_BASES)('a paid cost of a trip, by %s', (basis) => {
+  const trip = buildRecord('trips', 'company', { vehicleId: 'first' });
+  const entry = buildRecord('financeEntries', 'company', {
+    kind: 'payable',
+    tripId: trip.id,
+    amountCents: 500,
+    dueDate: today,
+  });
+  const payment = buildRecord('payments', 'company', {
+    kind: 'payable',
+    entryId: entry.id,
+    amountCents: 500,
+    paymentDate: today,
+  });
+  const recordsByCollection = { trips: [trip], financeEntries: [entry], payments: [payment] };
+
+  const createCostCache = (collections = Object.keys(recordsByCollection)) =>
+    createTestCache({
+      vehicles: ['first', 'second'].map((id) => buildRecord('vehicles', 'company', { id })),
+      ...Object.fromEntries(collections.map((collection) => [collection, recordsByCollection[collection]])),
+    });
+
+  async function listCosts(costCache: CacheDatabase) {
+    const costs = await listVehicleCosts.run(costCache, { ...period, basis });
+    return costs.map(({ vehicleId, costCents }) => [vehicleId, costCents]);
+  }
+
+  test.each([
+    ['trips', 'financeEntries', 'payments'],
+    ['trips', 'payments', 'financeEntries'],
+    ['financeEntries', 'trips', 'payments'],
+    ['financeEntries', 'payments', 'trips'],
+    ['payments', 'trips', 'financeEntries'],
+    ['payments', 'financeEntries', 'trips'],
+  ])('counts for the trip’s vehicle after a sync of %s, %s, %s', async (...collections) => {
+    expect(await listCosts(await createCostCache(collections))).toEqual([['first', 500]]);
+  });
+
+  test.each([
+    ['the trip changes its vehicle', 'trips', { ...trip, vehicleId: 'second' }, [['second', 500]]],
+    ['the entry names a vehicle', 'financeEntries', { ...entry, vehicleId: 'second' }, [['second', 500]]],
+    ['the entry leaves the trip', 'financeEntries', { ...entry, tripId: null }, []],
+    ['the entry is cancelled', 'financeEntries', { ...entry, status: 'cancelled' }, []],
+  ] as const)('is recounted when %s', async (_change, collection, data, expectedCosts) => {
+    const costCache = await createCostCache();
+    await costCache.storeDocuments(collection, [{ version: 2, data }]);
+    expect(await listCosts(costCache)).toEqual(expectedCosts);
+  });
+});
+
+test.each(REPORT_BASES)(
+  'reports by %s read only a date range of covering indexes, without a sort',
+  async (basis) => {
+    const selectRows = jest.spyOn(cache, 'selectRows');
+    await runReports(basis);
+    const queries = selectRows.mock.calls.map(([query]) => query);
+    selectRows.mockRestore();
+    const plans = await Promise.all(
+      queries.map((query) => cache.selectRows(sql`EXPLAIN QUERY PLAN ${query}`)),
+    );
+    const steps = plans.flat().map(({ detail }) => detail);
+
+    const dateRangePattern = /USING COVERING INDEX .*_date>\? AND \w+_date<\?\)$/;
+    expect(
+      steps.filter((step) => /^(SEARCH|SCAN|USE TEMP)/.test(step) && !dateRangePattern.test(step)),
+    ).toEqual([expect.stringMatching(/^SCAN vehicles/), 'SCAN customers', 'SCAN CONSTANT ROW']);
+  },
+);
 
 describe('a trip with two trailers', () => {
   const scope = { ...period, basis: 'dueDate' } as const;

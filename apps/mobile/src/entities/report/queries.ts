@@ -7,6 +7,7 @@ import {
   type FinanceEntry,
   getAgingDueDates,
   listElapsedDates,
+  OPEN_QUOTE_STATUSES,
   QUOTE_OUTCOMES,
   type QuoteOutcome,
   type ReportPeriod,
@@ -15,7 +16,7 @@ import {
 
 import { type CacheDatabase, defineQuery, type Sql, sql } from '@/shared/database';
 
-import { type LedgerScope, selectCustomerLedger, selectLedger, selectVehicleLedger } from './ledger';
+import { type LedgerScope, matchLedger, selectLedger } from './ledger';
 
 const COMPANY_COST_DAY_COUNT = 90;
 
@@ -23,18 +24,6 @@ const COMPANY_COST_DAY_COUNT = 90;
 async function selectTotals(cache: CacheDatabase, query: Sql): Promise<Map<string, number>> {
   const rows = await cache.selectRows<{ name: string; total: number }>(query);
   return new Map(rows.map(({ name, total }) => [name, total]));
-}
-
-/** Adds each of `totals` to every group that `listGroups` returns for its name. */
-function regroupTotals(
-  totals: Map<string, number>,
-  listGroups: (name: string) => string[],
-): Map<string, number> {
-  const groupTotals = new Map<string, number>();
-  for (const [name, total] of totals) {
-    for (const group of listGroups(name)) groupTotals.set(group, (groupTotals.get(group) ?? 0) + total);
-  }
-  return groupTotals;
 }
 
 export interface MonthResult extends ReportPeriod {
@@ -52,7 +41,12 @@ export const listMonthResults = defineQuery(
         cache,
         sql`SELECT date AS name, SUM(amount_cents) AS total FROM (${selectLedger(kind, scope)}) GROUP BY date`,
       );
-      return regroupTotals(dayTotals, (date) => [date.slice(0, 7)]);
+      const monthTotals = new Map<string, number>();
+      for (const [date, total] of dayTotals) {
+        const month = date.slice(0, 7);
+        monthTotals.set(month, (monthTotals.get(month) ?? 0) + total);
+      }
+      return monthTotals;
     }
     const [revenues, costs] = await Promise.all([sumByMonth('receivable'), sumByMonth('payable')]);
     return splitPeriodByMonth(scope).map((month) => ({
@@ -118,20 +112,15 @@ export interface VehicleCost {
   centsPerKm: number | null;
 }
 
-export function matchDeliveredTrips({ startDate, endDate }: ReportPeriod): Sql {
+function matchDeliveryDate({ startDate, endDate }: ReportPeriod): Sql {
   return sql`delivered_date BETWEEN ${startDate} AND ${endDate}`;
 }
 
-/** The km of the trips delivered in `period`, by vehicle id. A trip counts for its vehicle and for each trailer. */
-async function sumVehicleDistances(cache: CacheDatabase, period: ReportPeriod): Promise<Map<string, number>> {
-  // The unary plus makes SQLite follow the index on the groups, and so sort nothing.
-  const combinationTotals = await selectTotals(
-    cache,
-    sql`
-    SELECT vehicle_id || ' ' || trailer_ids AS name, SUM(total_km) AS total FROM trips
-    WHERE vehicle_id IS NOT NULL AND +${matchDeliveredTrips(period)} GROUP BY vehicle_id, trailer_ids`,
-  );
-  return regroupTotals(combinationTotals, (vehicleIds) => vehicleIds.trim().split(' '));
+/** The trips that a vehicle or trailer delivered in `period`. Columns: `trip_id`, `delivered_date`, `total_km`. */
+export function selectVehicleDistances(vehicleId: Sql | string, period: ReportPeriod): Sql {
+  return sql`
+    SELECT parent_id AS trip_id, delivered_date, total_km FROM vehicle_distances
+    WHERE vehicle_id = ${vehicleId} AND ${matchDeliveryDate(period)}`;
 }
 
 /** Vehicles with a cost or a delivered trip in the period, highest cost per km first. */
@@ -139,20 +128,23 @@ export const listVehicleCosts = defineQuery(
   'listVehicleCosts',
   ['financeEntries', 'payments', 'trips', 'vehicles'],
   async (cache, scope: LedgerScope): Promise<VehicleCost[]> => {
-    const [vehicles, distances] = await Promise.all([
-      cache.selectRows<{ vehicleId: string; plate: string; costCents: number | null }>(sql`
-        SELECT id AS vehicleId, plate,
-          (SELECT SUM(amount_cents) FROM (${selectVehicleLedger(sql`vehicles.id`, scope)})) AS costCents
-        FROM vehicles ORDER BY plate`),
-      sumVehicleDistances(cache, scope),
-    ]);
-    return vehicles
-      .filter(({ vehicleId, costCents }) => costCents !== null || distances.has(vehicleId))
-      .map((vehicle) => {
-        const costCents = vehicle.costCents ?? 0;
+    const rows = await cache.selectRows<{
+      vehicleId: string;
+      plate: string;
+      costCents: number | null;
+      distanceKm: number | null;
+    }>(sql`
+      SELECT id AS vehicleId, plate,
+        (SELECT SUM(amount_cents) FROM (${selectLedger('payable', scope, sql`vehicles.id`)})) AS costCents,
+        (SELECT SUM(total_km) FROM (${selectVehicleDistances(sql`vehicles.id`, scope)})) AS distanceKm
+      FROM vehicles ORDER BY plate`);
+    return rows
+      .filter((row) => row.costCents !== null || row.distanceKm !== null)
+      .map((row) => {
+        const costCents = row.costCents ?? 0;
         // Rounding to metres removes the binary error of the sum.
-        const distanceKm = Number((distances.get(vehicle.vehicleId) ?? 0).toFixed(3));
-        return { ...vehicle, costCents, distanceKm, centsPerKm: calculateCentsPerKm(costCents, distanceKm) };
+        const distanceKm = Number((row.distanceKm ?? 0).toFixed(3));
+        return { ...row, costCents, distanceKm, centsPerKm: calculateCentsPerKm(costCents, distanceKm) };
       })
       .sort(
         (first, second) =>
@@ -169,9 +161,9 @@ export const getCompanyCostPerKm = defineQuery(
     const period = { startDate: addCalendarDays(today, 1 - COMPANY_COST_DAY_COUNT), endDate: today };
     const [costCents, distanceKm] = await Promise.all([
       cache.selectNumber(sql`
-        SELECT SUM(amount_cents) FROM (${selectLedger('payable', { ...period, basis: 'dueDate' })})
-        WHERE COALESCE(vehicle_id, trip_id) IS NOT NULL`),
-      cache.selectNumber(sql`SELECT SUM(total_km) FROM trips WHERE ${matchDeliveredTrips(period)}`),
+        SELECT SUM(amount_cents) FROM financeEntries
+        WHERE ${matchLedger('payable', { ...period, basis: 'dueDate' })} AND COALESCE(vehicle_id, trip_id) IS NOT NULL`),
+      cache.selectNumber(sql`SELECT SUM(total_km) FROM trips WHERE ${matchDeliveryDate(period)}`),
     ]);
     return costCents > 0 ? calculateCentsPerKm(costCents, distanceKm) : null;
   },
@@ -190,7 +182,7 @@ export const listCustomerRevenues = defineQuery(
   async (cache, scope: LedgerScope): Promise<CustomerRevenue[]> => {
     // One index range per customer, which is several times faster than sorting the ledger by customer.
     const sumRevenue = (customerId: Sql | null): Sql =>
-      sql`(SELECT SUM(amount_cents) FROM (${selectCustomerLedger(customerId, scope)}))`;
+      sql`(SELECT SUM(amount_cents) FROM (${selectLedger('receivable', scope, customerId)}))`;
     const rows = await cache.selectRows<{
       customerId: string | null;
       revenueCents: number | null;
@@ -217,25 +209,26 @@ export interface QuoteOutcomeTotal {
 export type QuoteScope = ReportPeriod & { today: CalendarDate };
 
 /** A draft or sent quote past its validity counts as expired before `expireQuotes` persists that. */
-export function selectQuoteOutcomes({ startDate, endDate, today }: QuoteScope): Sql {
-  return sql`
-    SELECT id, quote_date, total_cents, CASE
-      WHEN status NOT IN ('draft', 'sent') THEN status WHEN valid_until < ${today} THEN 'expired' ELSE 'open'
-    END AS outcome
-    FROM quotes WHERE quote_date BETWEEN ${startDate} AND ${endDate}`;
+export function matchQuoteOutcome(outcome: QuoteOutcome, { startDate, endDate, today }: QuoteScope): Sql {
+  const conditions: Record<QuoteOutcome, Sql> = {
+    accepted: sql`status = 'accepted'`,
+    rejected: sql`status = 'rejected'`,
+    expired: sql`status IN ${['expired', ...OPEN_QUOTE_STATUSES]} AND (+status = 'expired' OR valid_until < ${today})`,
+    open: sql`status IN ${OPEN_QUOTE_STATUSES} AND valid_until >= ${today}`,
+  };
+  return sql`${conditions[outcome]} AND quote_date BETWEEN ${startDate} AND ${endDate}`;
 }
 
 export const listQuoteOutcomeTotals = defineQuery(
   'listQuoteOutcomeTotals',
   ['quotes'],
   async (cache, scope: QuoteScope): Promise<QuoteOutcomeTotal[]> => {
-    const totals = await cache.selectRows<QuoteOutcomeTotal>(sql`
-      SELECT outcome, COUNT(*) AS quoteCount, SUM(total_cents) AS totalCents
-      FROM (${selectQuoteOutcomes(scope)}) GROUP BY outcome`);
-    return QUOTE_OUTCOMES.map(
-      (outcome) =>
-        totals.find((total) => total.outcome === outcome) ?? { outcome, quoteCount: 0, totalCents: 0 },
+    const totals = QUOTE_OUTCOMES.map((outcome) =>
+      cache.selectRows<QuoteOutcomeTotal>(sql`
+        SELECT ${outcome} AS outcome, COUNT(*) AS quoteCount, IFNULL(SUM(total_cents), 0) AS totalCents
+        FROM quotes WHERE ${matchQuoteOutcome(outcome, scope)}`),
     );
+    return (await Promise.all(totals)).flat();
   },
 );
 

@@ -44,22 +44,16 @@ function buildCreateStatements(table: string, columns: string[], indexes: string
   ];
 }
 
-/** The statements that replace the collection's table and child table with empty ones. */
+/** The statements that replace the collection's table and child tables with empty ones. */
 export function buildTableStatements(collection: CachedCollection): string[] {
-  const { indexes, childTable } = TABLES[collection];
-  const statements = [
+  const { indexes, childTables = [] } = TABLES[collection];
+  return [
     `DROP TABLE IF EXISTS ${collection}`,
     ...buildCreateStatements(collection, ['id PRIMARY KEY', ...listRecordColumns(collection)], indexes),
-  ];
-  if (!childTable) return statements;
-  return [
-    ...statements,
-    `DROP TABLE IF EXISTS ${childTable.name}`,
-    ...buildCreateStatements(
-      childTable.name,
-      ['parent_id', ...childTable.columns],
-      ['parent_id', ...childTable.indexes],
-    ),
+    ...childTables.flatMap((table) => [
+      `DROP TABLE IF EXISTS ${table.name}`,
+      ...buildCreateStatements(table.name, ['parent_id', ...table.columns], ['parent_id', ...table.indexes]),
+    ]),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { isTombstone, normalizeSearchText, type RecordOf, type Tombstone } from '@eixo/domain';
 
 import { type CachedCollection, listRecordColumns, TABLES } from './cacheSchema';
+import { buildCopyStatements } from './copyStatements';
 import { buildDeleteStatements, buildUpsertStatements } from './sql';
 import type { SqlStatement } from './SqlDatabase';
 
@@ -14,12 +15,13 @@ export function getTombstoneId(collection: CachedCollection, id: string): string
   return `${collection}/${id}`;
 }
 
-/** The statements that write `documents` to the collection's table and child table. */
+/** The statements that write `documents` to the collection's table, its child tables and the columns copied from it. */
 export function buildRecordStatements<C extends CachedCollection>(
   collection: C,
   documents: VersionedDocument<C>[],
 ): SqlStatement[] {
-  const { columns = {}, getSearchTerms, childTable } = TABLES[collection];
+  const { columns = {}, getSearchTerms, childTables = [] } = TABLES[collection];
+  const ids = documents.map(({ data }) => data.id);
   const deletedIds = documents.filter(({ data }) => isTombstone(data)).map(({ data }) => data.id);
   const records = documents.flatMap(({ version, data }) =>
     isTombstone(data) ? [] : [{ version, record: data }],
@@ -32,7 +34,7 @@ export function buildRecordStatements<C extends CachedCollection>(
     normalizeSearchText(getSearchTerms?.(record).join(' ') ?? ''),
     JSON.stringify(record),
   ]);
-  const statements = [
+  return [
     ...buildUpsertStatements(collection, ['id', ...listRecordColumns(collection)], rows),
     ...buildDeleteStatements(collection, 'id', deletedIds),
     ...buildUpsertStatements(
@@ -40,19 +42,14 @@ export function buildRecordStatements<C extends CachedCollection>(
       ['id'],
       deletedIds.map((id) => [getTombstoneId(collection, id)]),
     ),
-  ];
-  if (!childTable) return statements;
-
-  const childRows = records.flatMap(({ record }) =>
-    childTable.getRows(record).map((row) => [record.id, ...row]),
-  );
-  return [
-    ...statements,
-    ...buildDeleteStatements(
-      childTable.name,
-      'parent_id',
-      documents.map(({ data }) => data.id),
-    ),
-    ...buildUpsertStatements(childTable.name, ['parent_id', ...childTable.columns], childRows),
+    ...childTables.flatMap((table) => [
+      ...buildDeleteStatements(table.name, 'parent_id', ids),
+      ...buildUpsertStatements(
+        table.name,
+        ['parent_id', ...table.columns],
+        records.flatMap(({ record }) => table.getRows(record).map((row) => [record.id, ...row])),
+      ),
+    ]),
+    ...buildCopyStatements(collection, ids),
   ];
 }

@@ -1,3 +1,5 @@
+import type { CollectionName } from '@eixo/domain';
+
 import type { SqlValue } from './SqlDatabase';
 
 /**
@@ -9,16 +11,29 @@ export interface TableDefinition<StoredRecord> {
   revision?: number;
   /** The values that queries filter, sort or sum on. */
   columns?: Record<string, (record: StoredRecord) => SqlValue>;
+  /**
+   * Those of `columns` that are overwritten from another record, so that an index of this table can hold them.
+   * A write to either table refreshes them. They are NULL while that record is not cached.
+   */
+  copiedColumns?: {
+    source: CollectionName;
+    /** The indexed column that holds the id of the source record. */
+    idColumn: string;
+    /** The source's column for each column of this table. */
+    sourceColumns: Record<string, string>;
+    /** A SQL condition. Rows that fail it keep their own values. */
+    condition?: string;
+  };
   /** One comma-separated column list per index. */
   indexes?: string[];
   getSearchTerms?(record: StoredRecord): string[];
-  /** A table with several rows per record, linked by its `parent_id` column. */
-  childTable?: {
+  /** Tables with several rows per record, linked by their `parent_id` column. */
+  childTables?: {
     name: string;
     columns: string[];
     indexes: string[];
     getRows(record: StoredRecord): SqlValue[][];
-  };
+  }[];
   /**
    * Records whose field has one of the listed values are open work, which the first sync loads before it
    * shows the app; the rest is history. Without this property, the whole collection is loaded first.

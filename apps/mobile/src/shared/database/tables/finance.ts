@@ -23,21 +23,28 @@ export const financeEntries: TableDefinition<FinanceEntry> = {
     balance_cents: getOpenBalanceCents,
     party_key: getPartyKey,
     customer_id: (entry) => entry.customerId,
-    aggregate_id: (entry) => entry.aggregateId,
     load_id: (entry) => entry.loadId,
     trip_id: (entry) => entry.tripId,
     vehicle_id: (entry) => entry.vehicleId,
+    // What reports group by: a receivable's customer, and a payable's vehicle or else that of its trip.
+    subject_id: (entry) => (entry.kind === 'receivable' ? entry.customerId : entry.vehicleId),
+  },
+  copiedColumns: {
+    source: 'trips',
+    idColumn: 'trip_id',
+    sourceColumns: { subject_id: 'vehicle_id' },
+    // The unary plus keeps SQLite from scanning every payable.
+    condition: "+kind = 'payable' AND vehicle_id IS NULL",
   },
   indexes: [
     'kind, is_open, due_date, balance_cents, party_key, search_text',
     'kind, status, history_date, paid_cents, search_text',
     'party_key, kind, is_open, due_date',
-    'kind, is_cancelled, due_date, amount_cents, vehicle_id, trip_id',
     'customer_id, is_open, due_date',
-    'customer_id, due_date, kind, is_cancelled, amount_cents, id',
-    'vehicle_id, trip_id, due_date, kind, is_cancelled, amount_cents, id',
     'load_id',
     'trip_id',
+    'kind, is_cancelled, due_date, amount_cents, vehicle_id, trip_id',
+    'subject_id, kind, is_cancelled, due_date, amount_cents',
   ],
   getSearchTerms: (entry) => [entry.partyName, entry.reference, entry.description, String(entry.amountCents)],
   openFilters: [['status', ['open', 'partial']]],
@@ -50,8 +57,19 @@ export const payments: TableDefinition<Payment> = {
     payment_date: (payment) => payment.paymentDate,
     amount_cents: (payment) => payment.amountCents,
     created_at: (payment) => payment.createdAt,
+    is_cancelled: () => null,
+    subject_id: () => null,
   },
-  indexes: ['entry_id, payment_date, amount_cents', 'kind, payment_date, amount_cents, entry_id'],
+  copiedColumns: {
+    source: 'financeEntries',
+    idColumn: 'entry_id',
+    sourceColumns: { is_cancelled: 'is_cancelled', subject_id: 'subject_id' },
+  },
+  indexes: [
+    'entry_id',
+    'kind, is_cancelled, payment_date, amount_cents',
+    'subject_id, kind, is_cancelled, payment_date, amount_cents',
+  ],
   openFilters: [],
 };
 

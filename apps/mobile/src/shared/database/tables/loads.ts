@@ -26,12 +26,14 @@ export const loads: TableDefinition<Load> = {
     load.origin,
     load.destination,
   ],
-  childTable: {
-    name: 'invoice_keys',
-    columns: ['access_key'],
-    indexes: ['access_key, parent_id'],
-    getRows: (load) => load.invoiceKeys.map((key) => [key]),
-  },
+  childTables: [
+    {
+      name: 'invoice_keys',
+      columns: ['access_key'],
+      indexes: ['access_key, parent_id'],
+      getRows: (load) => load.invoiceKeys.map((key) => [key]),
+    },
+  ],
   openFilters: [
     ['status', ['draft', 'ready', 'awaitingCheck', 'checked', 'discrepancy', 'inTransit']],
     ['trip.status', ['delivered']],

@@ -27,7 +27,7 @@ export const quotes: TableDefinition<Quote> = {
     'status, number, valid_until, search_text',
     'customer_id, number',
     'customer_id, route_key, number',
-    'quote_date, status, valid_until, total_cents',
+    'status, quote_date, valid_until, total_cents',
   ],
   getSearchTerms: (quote) => [
     formatReference('quotes', quote.number),

@@ -6,6 +6,7 @@ import {
   getLegKey,
   getRouteKm,
   getWithholdingMonth,
+  listTripVehicleIds,
   normalizeSearchText,
   type Trip,
 } from '@eixo/domain';
@@ -22,6 +23,13 @@ function listDrivenLegs({ status, stops, plannedDate }: Trip): SqlValue[][] {
   });
 }
 
+/** A delivered trip's km count for its vehicle and for each trailer. */
+function listVehicleDistances(trip: Trip): SqlValue[][] {
+  if (trip.deliveredDate === null) return [];
+  const totalKm = getRouteKm(trip.stops);
+  return listTripVehicleIds(trip).map((vehicleId) => [vehicleId, trip.deliveredDate, totalKm]);
+}
+
 export const trips: TableDefinition<Trip> = {
   columns: {
     number: (trip) => trip.number,
@@ -30,7 +38,6 @@ export const trips: TableDefinition<Trip> = {
     started_date: (trip) => trip.startedDate,
     delivered_date: (trip) => trip.deliveredDate,
     vehicle_id: (trip) => trip.vehicleId,
-    trailer_ids: (trip) => trip.trailerIds.join(' '),
     driver_id: (trip) => trip.driverId,
     aggregate_id: (trip) => trip.aggregateId,
     total_km: (trip) => getRouteKm(trip.stops),
@@ -44,9 +51,7 @@ export const trips: TableDefinition<Trip> = {
     'planned_date, number, search_text',
     'status, planned_date, number, search_text',
     'started_date, status',
-    'delivered_date, vehicle_id, total_km, trailer_ids',
-    'vehicle_id, trailer_ids, delivered_date, total_km, id',
-    'vehicle_id, planned_date',
+    'delivered_date, total_km',
     'driver_id, planned_date',
     'aggregate_id, planned_date',
     'awaits_settlement',
@@ -59,12 +64,20 @@ export const trips: TableDefinition<Trip> = {
     trip.aggregateName,
     ...trip.stops.map((stop) => stop.place),
   ],
-  childTable: {
-    name: 'driven_legs',
-    columns: ['leg_key', 'planned_date', 'leg_km'],
-    indexes: ['leg_key, planned_date, leg_km'],
-    getRows: listDrivenLegs,
-  },
+  childTables: [
+    {
+      name: 'driven_legs',
+      columns: ['leg_key', 'planned_date', 'leg_km'],
+      indexes: ['leg_key, planned_date, leg_km'],
+      getRows: listDrivenLegs,
+    },
+    {
+      name: 'vehicle_distances',
+      columns: ['vehicle_id', 'delivered_date', 'total_km'],
+      indexes: ['vehicle_id, delivered_date, total_km'],
+      getRows: listVehicleDistances,
+    },
+  ],
   openFilters: [['status', ['planned', 'started', 'delivered']]],
 };
 
