@@ -48,12 +48,12 @@ export class SimulatedPhone {
     if (isOnline) {
       this.network.setConnected(true);
       // Skips the SDK's reconnection backoff, which would only make runs slower.
-      await disableNetwork(firebase.firestore);
-      await enableNetwork(firebase.firestore);
+      await disableNetwork(firebase.liveFirestore);
+      await enableNetwork(firebase.liveFirestore);
       connectivity.setOnline(true);
     } else {
       connectivity.setOnline(false);
-      await flushUnsubscriptions(firebase.firestore);
+      await flushUnsubscriptions(firebase.liveFirestore);
       this.network.setConnected(false);
     }
   }

@@ -1,7 +1,7 @@
 // Usage: runBatch.ts <run count> <first seed>, with the emulators running.
 import '../support/useWebChannel';
 
-import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/app';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
 import { runCleanups } from '../support/cleanups';

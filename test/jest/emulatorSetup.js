@@ -1,3 +1,4 @@
+require('../support/closeChannelSockets');
 const { runCleanups } = require('../support/cleanups');
 
 globalThis.XMLHttpRequest = require('xhr2');
@@ -7,6 +8,7 @@ globalThis.self ??= globalThis;
 
 // The SDK warns about every refused request and closed stream, which tests cause on purpose.
 require('firebase/firestore').setLogLevel('error');
+require('firebase/firestore/lite').setLogLevel('silent');
 
 afterEach(runCleanups);
 

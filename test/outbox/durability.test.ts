@@ -1,6 +1,6 @@
 import type { Load, User } from '@eixo/domain';
 import { signOut } from 'firebase/auth';
-import { deleteDoc, doc, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, updateDoc } from 'firebase/firestore/lite';
 
 import { queueConference } from '@/features/conferences/api/queueConference';
 import { type ConferenceDraft, createDraft, getDraftKey } from '@/features/conferences/model/draft';

@@ -53,6 +53,7 @@ function recordQueries(): object[] {
           queries.push(JSON.parse(message).addTarget.query.structuredQuery);
       }
     }
+    if (String(input).includes(':runQuery')) queries.push(JSON.parse(init.body).structuredQuery);
     return sendRequest(input, init);
   };
 

@@ -40,8 +40,8 @@ export function createTestPhone(ports = PORTS) {
   const storedValues = new Map<string, string>();
 
   addCleanup(async () => {
-    await flushUnsubscriptions(firebase.firestore);
-    await terminate(firebase.firestore);
+    await flushUnsubscriptions(firebase.liveFirestore);
+    await terminate(firebase.liveFirestore);
     await deleteApp(app);
     rmSync(databaseDirectory, { recursive: true });
   });

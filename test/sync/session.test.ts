@@ -1,4 +1,5 @@
-import { disableNetwork, doc, getDocFromServer } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { sendPasswordReset, signIn, signOut } from '@/features/auth/api/account';
 import { CacheDatabase } from '@/shared/database';
@@ -64,9 +65,9 @@ test('the rules refuse the token from before a role change', async () => {
 
   await updateUser({ role: 'manager' });
 
-  await expect(
-    getDocFromServer(doc(phone.firebase.firestore, 'customers', customer.id)),
-  ).rejects.toMatchObject({ code: 'permission-denied' });
+  await expect(getDoc(doc(phone.firebase.firestore, 'customers', customer.id))).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
 });
 
 test("deactivation erases an open phone's cached records and photos", async () => {
@@ -109,7 +110,7 @@ test('a cold start without a network opens the cached data', async () => {
   const { session, phone, customer } = await openSession('dispatcher');
   await session.stop();
   phone.connectivity.setOnline(false);
-  await disableNetwork(phone.firebase.firestore);
+  await disableNetwork(phone.firebase.liveFirestore);
 
   const { cache } = await waitForWorkspace(startSession(phone));
 

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { disableNetwork } from 'firebase/firestore';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { CacheDatabase, sql } from '@/shared/database';
@@ -55,12 +56,12 @@ test('the first sync opens the screens before it reads any history', async () =>
 
 test('the first sync loads every page of a collection that has no history', async () => {
   const company = await TestCompany.create();
-  const customers = Array.from({ length: 110 }, () => buildRecord('customers', company.id));
+  const customers = Array.from({ length: 210 }, () => buildRecord('customers', company.id));
   await writeRecords({ customers }, getYesterday);
 
   const { cache } = await openWorkspace(company.manager);
 
-  expect(await cache.listRecords('customers')).toHaveLength(110);
+  expect(await cache.listRecords('customers')).toHaveLength(210);
 });
 
 test("a colleague's change reaches an open phone", async () => {
@@ -105,6 +106,36 @@ test('a deleted record has left the cache when the call resolves', async () => {
   await workspace.call('deleteRecord', { collection: 'customers', id: customer.id });
 
   expect(await workspace.cache.findRecord('customers', customer.id)).toBeNull();
+});
+
+test('a write of many records has reached the cache when its refetch resolves', async () => {
+  const company = await TestCompany.create();
+  const phone = createTestPhone();
+  const { cache, sync } = await openWorkspace(company.manager, phone);
+  await disableNetwork(phone.firebase.liveFirestore);
+  const payments = Array.from({ length: 210 }, () => buildRecord('payments', company.id));
+  await writeRecords({ payments });
+
+  await sync.refetchRecords(payments.map(({ id }) => ({ collection: 'payments', id })));
+
+  expect(await countPayments(cache)).toBe(210);
+});
+
+test('a page request that fails reports an unreachable server', async () => {
+  const company = await TestCompany.create();
+  const { sync } = await openWorkspace(company.manager);
+  const sendRequest = globalThis.fetch;
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((input, init) =>
+      String(input).includes(':runQuery')
+        ? Promise.reject(new TypeError('Network request failed'))
+        : sendRequest(input, init),
+    );
+
+  await sync.restart();
+
+  expect(sync.status.getState().error).toMatchObject({ code: 'common.unreachable' });
 });
 
 test('a checker caches an open load that is older than the most recent page', async () => {

@@ -25,7 +25,7 @@ export function useActivity(
     () =>
       onSnapshot(
         query(
-          collection(services.firebase.firestore, 'auditEvents'),
+          collection(services.firebase.liveFirestore, 'auditEvents'),
           where('companyId', '==', actor.companyId),
           where('collection', '==', subject.collection),
           where('recordId', '==', subject.recordId),

@@ -12,8 +12,9 @@ import { AccountScreen } from '@/widgets/screen';
 export function AccountStatusPage(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const { firestore } = useServices().firebase;
-  const reconnect = (): Promise<void> => disableNetwork(firestore).then(() => enableNetwork(firestore));
+  const { liveFirestore } = useServices().firebase;
+  const reconnect = (): Promise<void> =>
+    disableNetwork(liveFirestore).then(() => enableNetwork(liveFirestore));
 
   return (
     <AccountScreen bottomBar={<SignOutButton />}>

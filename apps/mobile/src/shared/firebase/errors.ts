@@ -15,6 +15,8 @@ const FIREBASE_ERROR_CODES: Record<string, ErrorCode> = {
   'deadline-exceeded': 'common.timeout',
   'permission-denied': 'common.permissionDenied',
   unavailable: 'common.unreachable',
+  // Firestore's Lite client reports a failed HTTP request as `unknown`.
+  unknown: 'common.unreachable',
   'functions/deadline-exceeded': 'common.timeout',
   // The Functions SDK reports a failed HTTP request as `internal`.
   'functions/internal': 'common.unreachable',

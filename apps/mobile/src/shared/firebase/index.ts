@@ -1,5 +1,6 @@
 export * from './createFirebaseClients';
 export * from './errors';
+export * from './PageReader';
 export * from './requests';
 export * from './snapshots';
 export * from './token';

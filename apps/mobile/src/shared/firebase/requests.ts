@@ -11,10 +11,11 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export async function sendRequest<Result>(
   { connectivity }: DataServices,
   request: () => Promise<Result>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
   if (!connectivity.isOnline()) throw new DomainError('common.offline');
   try {
-    return await pTimeout(request(), { milliseconds: REQUEST_TIMEOUT_MS });
+    return await pTimeout(request(), { milliseconds: timeoutMs });
   } catch (error) {
     throw toDomainError(error);
   }

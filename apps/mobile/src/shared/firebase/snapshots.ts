@@ -1,7 +1,10 @@
-import type { DocumentSnapshot, Timestamp } from 'firebase/firestore';
+import type { DocumentSnapshot, Timestamp } from 'firebase/firestore/lite';
+
+/** A document from a request or from a listener. */
+export type Snapshot = Pick<DocumentSnapshot, 'id' | 'data' | 'get'>;
 
 /** Splits a document into its record and its `updatedAt` in microseconds, or `null` when it does not exist. */
-export function readSnapshot<Data>(snapshot: DocumentSnapshot): { version: number; data: Data } | null {
+export function readSnapshot<Data>(snapshot: Snapshot): { version: number; data: Data } | null {
   const fields = snapshot.data();
   if (!fields) return null;
   const { updatedAt, ...data } = fields;

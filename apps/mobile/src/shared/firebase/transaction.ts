@@ -1,6 +1,6 @@
 import { type Actor, type RecordPath, RecordTransaction, type StoredDocument } from '@eixo/domain';
 import { FirebaseError } from 'firebase/app';
-import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { doc, runTransaction, serverTimestamp } from 'firebase/firestore/lite';
 
 import type { DataServices } from '../services/services';
 import { readSnapshot } from './snapshots';

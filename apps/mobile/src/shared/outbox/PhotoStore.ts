@@ -1,5 +1,5 @@
 import { DomainError, getPhotoId, getPhotoPath } from '@eixo/domain';
-import { type Bytes, doc, getDocFromServer } from 'firebase/firestore';
+import { type Bytes, doc, getDoc } from 'firebase/firestore/lite';
 import pLimit from 'p-limit';
 
 import { sendRequest } from '../firebase';
@@ -76,7 +76,7 @@ export class PhotoStore {
 
   private async downloadPhoto(photoPath: string): Promise<void> {
     const reference = doc(this.services.firebase.firestore, photoPath);
-    const snapshot = await sendRequest(this.services, () => getDocFromServer(reference));
+    const snapshot = await sendRequest(this.services, () => getDoc(reference));
     const jpeg: Bytes | undefined = snapshot.get('jpeg');
     if (jpeg) await this.cachedFiles.write(reference.id, jpeg.toBase64());
   }

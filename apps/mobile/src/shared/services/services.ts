@@ -2,7 +2,8 @@ import type { AppSchema } from '@nozbe/watermelondb';
 import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Auth } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import type { Firestore as LiveFirestore } from 'firebase/firestore';
+import type { Firestore } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
@@ -12,7 +13,10 @@ import type { LocationService } from './location';
 
 export interface FirebaseClients {
   auth: Auth;
+  /** Reads and transactions. The Lite client decodes a document in a quarter of the full client's time. */
   firestore: Firestore;
+  /** Listeners, which the Lite client lacks. */
+  liveFirestore: LiveFirestore;
   functions: Functions;
 }
 

@@ -72,7 +72,7 @@ export class Session {
     let isFollowing = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = onSnapshot(
-      doc(this.services.firebase.firestore, 'users', userId),
+      doc(this.services.firebase.liveFirestore, 'users', userId),
       { includeMetadataChanges: true },
       (snapshot) => {
         if (snapshot.metadata.fromCache) return;

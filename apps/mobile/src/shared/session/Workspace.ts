@@ -6,9 +6,6 @@ import { Outbox, OutboxTransport, PhotoStore } from '../outbox';
 import type { DataServices } from '../services/services';
 import { type Member, SyncEngine } from '../sync';
 
-/** Above this many records, paging through the company's changes is faster than one request per record. */
-const MAX_REFETCH_COUNT = 50;
-
 /** One member's access to their company's data: the cache to read from, and the paths to write through. */
 export class Workspace {
   readonly actor: Actor;
@@ -60,10 +57,6 @@ export class Workspace {
 
   /** The write has committed, so a failed refetch is not its failure: the next sync delivers the records. */
   private async refetchWrittenRecords(paths: RecordPath[]): Promise<void> {
-    const refetch =
-      paths.length > MAX_REFETCH_COUNT
-        ? sendRequest(this.services, () => this.sync.restart())
-        : this.sync.refetchRecords(paths);
-    await refetch.catch(() => undefined);
+    await sendRequest(this.services, () => this.sync.refetchRecords(paths)).catch(() => undefined);
   }
 }

@@ -1,17 +1,16 @@
 import {
   documentId,
-  onSnapshot,
   orderBy,
   type QueryConstraint,
-  type QueryDocumentSnapshot,
   startAfter,
   Timestamp,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import { type CacheDatabase, type CachedCollection, TABLES, type VersionedDocument } from '../database';
-import { readSnapshot } from '../firebase';
-import type { PageReader } from './PageReader';
+import { type Page, type PageReader, readSnapshot, type Snapshot } from '../firebase';
+import type { FirebaseClients } from '../services/services';
+import { type Changes, listenForChanges } from './listenForChanges';
 
 /** `updatedAt` is a request time, so a write can commit after one with a later timestamp. */
 const CURSOR_OVERLAP_MS = 60_000;
@@ -19,12 +18,14 @@ const CURSOR_OVERLAP_MS = 60_000;
 /** How many documents the next start may read again before a restart is worth its cost. */
 const MAX_REREAD_COUNT = 2;
 
-const HISTORY_PAGES_PER_NOTIFICATION = 20;
+const HISTORY_PAGES_PER_NOTIFICATION = 10;
 
 type HistoryPosition = { seconds: number; nanoseconds: number; id: string };
 type HistoryCursor = HistoryPosition | 'complete';
 
 export interface SyncRun {
+  firebase: FirebaseClients;
+  companyId: string;
   reader: PageReader;
   cache: CacheDatabase;
   signal: AbortSignal;
@@ -44,7 +45,7 @@ export class CollectionSync {
 
   constructor(
     private readonly run: SyncRun,
-    private readonly name: CachedCollection,
+    readonly name: CachedCollection,
   ) {
     this.liveKey = `${name}.live`;
     this.historyKey = `${name}.history`;
@@ -76,66 +77,66 @@ export class CollectionSync {
 
   /** The first page of the history. Does nothing once it is cached. */
   async loadNewestRecords(): Promise<void> {
-    if (await this.run.cache.readState(this.historyKey)) return;
-    await this.loadHistoryPage(null);
-    this.run.cache.notifyChange(this.name);
+    const { cache, reader } = this.run;
+    if (await cache.readState(this.historyKey)) return;
+    await this.storeHistoryPage(await reader.readPage(this.name, selectHistoryAfter(null)), { notify: true });
   }
 
   /** Continues from the newest record that is not cached yet to the oldest. */
   async loadHistory(): Promise<void> {
-    const { cache } = this.run;
-    let cursor = await cache.readState<HistoryCursor>(this.historyKey);
-    for (let pageCount = 1; cursor !== 'complete'; pageCount++) {
-      cursor = await this.loadHistoryPage(cursor);
-      if (cursor === 'complete' || pageCount % HISTORY_PAGES_PER_NOTIFICATION === 0)
-        cache.notifyChange(this.name);
-    }
+    const { cache, reader } = this.run;
+    const cursor = await cache.readState<HistoryCursor>(this.historyKey);
+    if (cursor === 'complete') return;
+
+    let pageCount = 0;
+    await reader.readAllPages(this.name, selectHistoryAfter(cursor), (page) =>
+      this.storeHistoryPage(page, { notify: ++pageCount % HISTORY_PAGES_PER_NOTIFICATION === 0 }),
+    );
+    cache.notifyChange(this.name);
   }
 
-  /** Pages through the changes after the live cursor, then listens for more. */
-  async followChanges(): Promise<void> {
-    this.stopListening();
+  /** Pages through the changes after the live cursor, and resolves with the new cursor. */
+  async loadChanges(): Promise<number> {
     const storedCursorMs = (await this.run.cache.readState<number>(this.liveKey)) ?? 0;
     const caughtUpCursorMs = Math.max(storedCursorMs, this.run.getServerTimeMs() - CURSOR_OVERLAP_MS);
 
     await this.run.reader.readAllPages(
       this.name,
-      selectChangesAfter(storedCursorMs),
+      [where('updatedAt', '>', Timestamp.fromMillis(storedCursorMs)), orderBy('updatedAt')],
       ({ documents, nextPageAfter }) => {
         // The next page can start with documents that have the same timestamp as this page's last.
         const pageCursorMs = nextPageAfter ? getUpdatedAtMs(nextPageAfter) - 1 : Infinity;
         return this.storePage(documents, { [this.liveKey]: Math.min(pageCursorMs, caughtUpCursorMs) });
       },
     );
-    this.listenForChanges(caughtUpCursorMs);
+    return caughtUpCursorMs;
   }
 
-  private listenForChanges(initialCursorMs: number): void {
-    const { reader, signal, onError } = this.run;
+  /** Loads the changes after the live cursor, then listens for more. */
+  async followChanges(): Promise<void> {
+    this.stopListening();
+    this.startListening(await this.loadChanges());
+  }
+
+  private startListening(initialCursorMs: number): void {
+    const { firebase, companyId, signal, onError } = this.run;
     if (signal.aborted) return;
     let cursorMs = initialCursorMs;
     let restartTimer: ReturnType<typeof setTimeout> | undefined;
     const restart = (): void => void this.followChanges().catch(onError);
 
-    const unsubscribe = onSnapshot(
-      reader.buildQuery(this.name, selectChangesAfter(initialCursorMs)),
-      { includeMetadataChanges: true },
-      (snapshot) => {
-        const changedDocuments = snapshot
-          .docChanges()
-          .flatMap(({ type, doc }) => (type === 'removed' ? [] : [doc]));
-        if (changedDocuments.length === 0) return;
+    const storeChanges = ({ changedDocuments, confirmedDocument, totalCount }: Changes): void => {
+      if (confirmedDocument)
+        cursorMs = Math.max(cursorMs, getUpdatedAtMs(confirmedDocument) - CURSOR_OVERLAP_MS);
+      this.storePage(changedDocuments, { [this.liveKey]: cursorMs }).catch(onError);
 
-        // Only a snapshot from the server proves that no earlier change is missing.
-        const newestDocument = snapshot.docs.at(-1);
-        if (newestDocument && !snapshot.metadata.fromCache) {
-          cursorMs = Math.max(cursorMs, getUpdatedAtMs(newestDocument) - CURSOR_OVERLAP_MS);
-        }
-        this.storePage(changedDocuments, { [this.liveKey]: cursorMs }).catch(onError);
-
-        // A restart after the overlap moves the cursor past these documents and empties the listener.
-        if (snapshot.size > MAX_REREAD_COUNT) restartTimer ??= setTimeout(restart, CURSOR_OVERLAP_MS + 2_000);
-      },
+      // A restart after the overlap moves the cursor past these documents and empties the listener.
+      if (totalCount > MAX_REREAD_COUNT) restartTimer ??= setTimeout(restart, CURSOR_OVERLAP_MS + 2_000);
+    };
+    const unsubscribe = listenForChanges(
+      firebase,
+      { companyId, name: this.name, cursorMs },
+      storeChanges,
       onError,
     );
     this.stopListening = () => {
@@ -144,21 +145,17 @@ export class CollectionSync {
     };
   }
 
-  /** Resolves with the cursor of the next page. */
-  private async loadHistoryPage(position: HistoryPosition | null): Promise<HistoryCursor> {
-    const { documents, nextPageAfter } = await this.run.reader.readPage(this.name, [
-      orderBy('updatedAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...(position ? [startAfter(new Timestamp(position.seconds, position.nanoseconds), position.id)] : []),
-    ]);
-    const cursor = nextPageAfter ? toHistoryPosition(nextPageAfter) : 'complete';
-    await this.storePage(documents, { [this.historyKey]: cursor }, { notify: false });
+  private async storeHistoryPage(
+    { documents, nextPageAfter }: Page,
+    options: { notify: boolean },
+  ): Promise<void> {
+    const cursor: HistoryCursor = nextPageAfter ? toHistoryPosition(nextPageAfter) : 'complete';
+    await this.storePage(documents, { [this.historyKey]: cursor }, options);
     this.run.onHistoryPage(documents.length);
-    return cursor;
   }
 
   private async storePage(
-    documents: QueryDocumentSnapshot[],
+    documents: Snapshot[],
     state?: Record<string, unknown>,
     { notify = true } = {},
   ): Promise<void> {
@@ -168,20 +165,24 @@ export class CollectionSync {
   }
 }
 
-function selectChangesAfter(cursorMs: number): QueryConstraint[] {
-  return [where('updatedAt', '>', Timestamp.fromMillis(cursorMs)), orderBy('updatedAt')];
+function selectHistoryAfter(position: HistoryPosition | null): QueryConstraint[] {
+  return [
+    orderBy('updatedAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    ...(position ? [startAfter(new Timestamp(position.seconds, position.nanoseconds), position.id)] : []),
+  ];
 }
 
-function getUpdatedAtMs(snapshot: QueryDocumentSnapshot): number {
+function getUpdatedAtMs(snapshot: Snapshot): number {
   const updatedAt: Timestamp = snapshot.get('updatedAt');
   return Math.floor(updatedAt.toMillis());
 }
 
-function toHistoryPosition(snapshot: QueryDocumentSnapshot): HistoryPosition {
+function toHistoryPosition(snapshot: Snapshot): HistoryPosition {
   const { seconds, nanoseconds }: Timestamp = snapshot.get('updatedAt');
   return { seconds, nanoseconds, id: snapshot.id };
 }
 
-function toVersionedDocuments(page: QueryDocumentSnapshot[]): VersionedDocument[] {
+function toVersionedDocuments(page: Snapshot[]): VersionedDocument[] {
   return page.flatMap((snapshot) => readSnapshot<VersionedDocument['data']>(snapshot) ?? []);
 }

@@ -1,5 +1,5 @@
 import { canRead, type DomainError, PERMISSIONS, type RecordPath, type User } from '@eixo/domain';
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import { createStore } from 'zustand/vanilla';
 
 import {
@@ -8,13 +8,15 @@ import {
   type CachedCollection,
   type VersionedDocument,
 } from '../database';
-import { readSnapshot, refreshToken, sendRequest, toDomainError } from '../firebase';
+import { PageReader, readSnapshot, refreshToken, toDomainError } from '../firebase';
 import type { DataServices } from '../services/services';
 import { CollectionSync, type SyncRun } from './CollectionSync';
-import { PageReader } from './PageReader';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
+
+/** Above this many records of a collection, one query for its changes is faster than a request per record. */
+const MAX_REFETCH_COUNT = 10;
 
 export type Member = Pick<User, 'id' | 'companyId' | 'role'>;
 
@@ -40,6 +42,8 @@ export class SyncEngine {
   readonly status = createStore(() => INITIAL_STATUS);
 
   private readonly collections: CachedCollection[];
+  /** The current run's syncs, once they have their open records. */
+  private collectionSyncs: CollectionSync[] = [];
   private controller = new AbortController();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -85,18 +89,29 @@ export class SyncEngine {
   /** Reads `paths` from the server into the cache, without waiting for the listeners. */
   async refetchRecords(paths: RecordPath[]): Promise<void> {
     await Promise.all(
-      CACHED_COLLECTIONS.map(async (collection) => {
-        const ids = paths
-          .filter((path) => path.collection === collection && this.canReadRecord(path))
-          .map(({ id }) => id);
-        if (ids.length === 0) return;
-        const documents = await Promise.all(ids.map((id) => this.fetchDocument(collection, id)));
-        await this.cache.storeDocuments(
+      CACHED_COLLECTIONS.map((collection) => {
+        const readablePaths = paths.filter(
+          (path) => path.collection === collection && this.canReadRecord(path),
+        );
+        return this.refetchDocuments(
           collection,
-          documents.filter((document) => document !== null),
+          readablePaths.map(({ id }) => id),
         );
       }),
     );
+  }
+
+  private async refetchDocuments(collection: CachedCollection, ids: string[]): Promise<void> {
+    const collectionSync = this.collectionSyncs.find(({ name }) => name === collection);
+    if (collectionSync && ids.length > MAX_REFETCH_COUNT) {
+      await collectionSync.loadChanges();
+    } else if (ids.length > 0) {
+      const documents = await Promise.all(ids.map((id) => this.fetchDocument(collection, id)));
+      await this.cache.storeDocuments(
+        collection,
+        documents.filter((document) => document !== null),
+      );
+    }
   }
 
   private canReadRecord({ collection, id }: RecordPath): boolean {
@@ -106,7 +121,7 @@ export class SyncEngine {
 
   private async fetchDocument(collection: CachedCollection, id: string): Promise<VersionedDocument | null> {
     const reference = doc(this.services.firebase.firestore, collection, id);
-    return readSnapshot(await sendRequest(this.services, () => getDocFromServer(reference)));
+    return readSnapshot(await getDoc(reference));
   }
 
   private async runSync(signal: AbortSignal, onError: SyncRun['onError']): Promise<void> {
@@ -117,7 +132,9 @@ export class SyncEngine {
     const tokenIssuedAtMs = await refreshToken(this.services, this.member);
     const tokenReceivedAt = performance.now();
     const run: SyncRun = {
-      reader: new PageReader(this.services.firebase.firestore, this.member.companyId),
+      firebase: this.services.firebase,
+      companyId: this.member.companyId,
+      reader: new PageReader(this.services, this.member.companyId),
       cache: this.cache,
       signal,
       onHistoryPage: (recordCount) =>
@@ -131,6 +148,7 @@ export class SyncEngine {
     );
 
     await Promise.all(collectionSyncs.map((collectionSync) => collectionSync.loadOpenRecords()));
+    if (!signal.aborted) this.collectionSyncs = collectionSyncs;
     await this.saveStatus(signal, { hasOpenRecords: true });
     await Promise.all(collectionSyncs.map((collectionSync) => collectionSync.followChanges()));
     this.status.setState({ error: null });
@@ -173,6 +191,7 @@ export class SyncEngine {
 
   private abortRun(): void {
     this.controller.abort();
+    this.collectionSyncs = [];
     clearTimeout(this.retryTimer);
   }
 }

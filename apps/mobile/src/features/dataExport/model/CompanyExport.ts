@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES, type CollectionName, type Locale, type RecordOf } from '@eixo/domain';
-import type { Bytes } from 'firebase/firestore';
+import type { Bytes } from 'firebase/firestore/lite';
 
 import type { Workspace } from '@/shared/session';
 import { ZipArchive } from '@/shared/zip';

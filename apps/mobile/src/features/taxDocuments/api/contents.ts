@@ -1,5 +1,5 @@
 import { DomainError, type TaxDocument, type TaxDocumentContent } from '@eixo/domain';
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { sendRequest } from '@/shared/firebase';
 import type { Workspace } from '@/shared/session';
@@ -10,7 +10,7 @@ export async function fetchContent(
   document: TaxDocument,
 ): Promise<TaxDocumentContent> {
   const reference = doc(services.firebase.firestore, 'taxDocumentContents', document.id);
-  const snapshot = await sendRequest(services, () => getDocFromServer(reference));
+  const snapshot = await sendRequest(services, () => getDoc(reference));
   if (!snapshot.exists()) throw new DomainError('fiscal.xmlMissing', { number: document.number });
   return snapshot.data() as TaxDocumentContent;
 }
