@@ -91,12 +91,12 @@ test('the record versions of version 1.0.0 are kept', async () => {
 });
 
 test('a changed definition recalculates every stored row', async () => {
-  await storeCustomersAndChangeDefinition(450);
-  expect(await countRecalculatedCustomers(openCache())).toBe(450);
+  await storeCustomersAndChangeDefinition(2_050);
+  expect(await countRecalculatedCustomers(openCache())).toBe(2_050);
 });
 
 test('an interrupted migration loses no record', async () => {
-  await storeCustomersAndChangeDefinition(450);
+  await storeCustomersAndChangeDefinition(2_050);
   const { execute } = SqlDatabase.prototype;
   jest
     .spyOn(SqlDatabase.prototype, 'execute')
@@ -106,7 +106,7 @@ test('an interrupted migration loses no record', async () => {
   const cache = openCache();
   await expect(countRecalculatedCustomers(cache)).rejects.toThrow('disk is full');
 
-  expect(await countRecalculatedCustomers(cache)).toBe(450);
+  expect(await countRecalculatedCustomers(cache)).toBe(2_050);
 });
 
 test('an unchanged cache opens without a write', async () => {

@@ -3,7 +3,8 @@ import { buildRecordStatements } from './recordStatements';
 import { buildUpsertStatements } from './sql';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 
-const COPY_PAGE_SIZE = 200;
+/** Each page is a transaction, whose commit costs as much as inserting hundreds of rows. */
+const COPY_PAGE_SIZE = 2_000;
 
 const getLayoutKey = (collection: CachedCollection): string => `${collection}.layout`;
 
