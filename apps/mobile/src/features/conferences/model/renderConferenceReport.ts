@@ -4,14 +4,17 @@ import {
   formatAccessKey,
   formatReference,
   type Formatter,
-  type Html,
+  getAccessKeyNumber,
+  Html,
   html,
+  type HtmlValue,
+  isAccessKey,
   type Locale,
   renderDocument,
 } from '@eixo/domain';
 import type { TFunction } from 'i18next';
 
-import { describeInvoice, listDifferences, listInvoiceLines } from '@/entities/conference/differences';
+import { type InvoiceLine, listDifferences, listInvoiceLines } from '@/entities/conference/differences';
 import { listConferenceFacts } from '@/entities/conference/facts';
 
 interface ConferenceReport {
@@ -22,6 +25,36 @@ interface ConferenceReport {
   locale: Locale;
   formatter: Formatter;
   t: TFunction;
+}
+
+/** It translates nothing per row, since a check has up to 2,000 invoices. */
+function renderInvoiceTable(t: TFunction, lines: InvoiceLine[]): Html {
+  const malformedLabel = t('conferences.invoices.malformed');
+  const stateLabels = t('conferences.invoices.states', { returnObjects: true });
+  const rows = lines.map(
+    ({ key, state }) =>
+      html`<tr>
+        <td>${isAccessKey(key) ? getAccessKeyNumber(key) : malformedLabel}</td>
+        <td class="code">${formatAccessKey(key)}</td>
+        <td>${stateLabels[state]}</td>
+      </tr>`,
+  );
+  return html`<table>
+    <thead>
+      <tr>
+        <th>${t('conferences.invoices.columns.number')}</th>
+        <th>${t('conferences.invoices.columns.key')}</th>
+        <th>${t('conferences.invoices.columns.state')}</th>
+      </tr>
+    </thead>
+    ${rows}
+  </table>`;
+}
+
+function renderPhoto(jpegBase64: string): Html {
+  // Only a double quote can end the attribute. Searching megabytes for it is faster than `html`'s regular expression.
+  const source = new Html(`src="data:image/jpeg;base64,${jpegBase64.replaceAll('"', '&quot;')}"`);
+  return html`<img ${source} style="max-width: 48%; max-height: 400px; margin: 0 1% 8px 0" />`;
 }
 
 export function renderConferenceReport({
@@ -44,22 +77,8 @@ export function renderConferenceReport({
     },
     ...listConferenceFacts(t, formatter, conference),
   ];
-  const invoiceRows = listInvoiceLines(conference).map(
-    ({ key, state }) =>
-      html`<tr>
-        <td>${describeInvoice(t, key)}</td>
-        <td class="code">${formatAccessKey(key)}</td>
-        <td>${t(`conferences.invoices.states.${state}`)}</td>
-      </tr>`,
-  );
-  const images = photos.map(
-    (jpegBase64) =>
-      html`<img
-        src="data:image/jpeg;base64,${jpegBase64}"
-        style="max-width: 48%; max-height: 400px; margin: 0 1% 8px 0"
-      />`,
-  );
-  const buildSection = (title: string, content: Html, isPresent: boolean): Html | null =>
+  const invoiceLines = listInvoiceLines(conference);
+  const buildSection = (title: string, content: HtmlValue, isPresent: boolean): Html | null =>
     isPresent
       ? html`<h2>${title}</h2>
           ${content}`
@@ -88,12 +107,10 @@ export function renderConferenceReport({
       ),
       buildSection(
         t('conferences.invoices.title'),
-        html`<table>
-          ${invoiceRows}
-        </table>`,
-        invoiceRows.length > 0,
+        renderInvoiceTable(t, invoiceLines),
+        invoiceLines.length > 0,
       ),
-      buildSection(t('conferences.photos.title'), html`${images}`, images.length > 0),
+      buildSection(t('conferences.photos.title'), photos.map(renderPhoto), photos.length > 0),
     ],
   });
 }

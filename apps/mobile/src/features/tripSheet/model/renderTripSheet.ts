@@ -74,11 +74,12 @@ function renderRoute({ trip: { stops }, formatter: { formatDistance }, t }: Trip
 
 function renderLoad(load: Load, { taxDocuments, formatter, t }: TripSheetContent): Html {
   const transportDocument = taxDocuments.find(({ id }) => id === load.taxDocument?.id);
+  const invoiceLabel = t('trips.sheet.invoiceKey');
   const keyLines = [
     ...(transportDocument
       ? [`${t('trips.sheet.transportKey')} ${describeDocumentKey(transportDocument, t)}`]
       : []),
-    ...load.invoiceKeys.map((key) => `${t('trips.sheet.invoiceKey')} ${formatAccessKey(key)}`),
+    ...load.invoiceKeys.map((key) => `${invoiceLabel} ${formatAccessKey(key)}`),
   ];
   return html`<tr>
     <td>

@@ -78,6 +78,7 @@ export const conferences = {
     removeMistyped: 'Remove mistyped key',
     none: 'This load lists no invoices.',
     seeAll: 'See all {{total}}',
+    columns: { number: 'Number', key: 'Access key', state: 'Status' },
     states: { matched: 'Scanned', unscanned: 'Not scanned', flagged: 'Not in this load' },
   },
   volumes: {

@@ -86,6 +86,7 @@ export const conferences: typeof english = {
     removeMistyped: 'Remover chave digitada errada',
     none: 'Esta carga não tem notas.',
     seeAll: 'Ver todas as {{total}}',
+    columns: { number: 'Número', key: 'Chave de acesso', state: 'Situação' },
     states: { matched: 'Lida', unscanned: 'Não lida', flagged: 'Não é desta carga' },
   },
   volumes: {
