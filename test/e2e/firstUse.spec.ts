@@ -1,16 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { TestCompany } from '../support/testCompany';
 import { expect, test } from './support/AppDriver';
-import { signUp } from './support/onboarding';
+import { createCompany } from './support/onboarding';
 
 test("first use: an empty company's Home shows zeros and leads to the first quote", async ({ app, page }) => {
-  await page.goto('/');
-  await signUp(app, `${randomUUID()}@eixo.test`);
-  await app.fill('Your name', 'Marina Alves');
-  await app.fill('Company name', 'Serra Azul Cargas');
-  await app.fill('Tax ID (CNPJ)', '11.222.333/0001-81');
-  await app.press('Create company');
+  await createCompany(app);
   await expect(page.getByRole('button', { name: /: 0$/ })).toHaveCount(4);
   await expect(page.getByText(/^R\$\s0\.00$/)).toHaveCount(4);
 

@@ -1,18 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildInvoiceKey } from '../support/testCompany';
 import { expect, test } from './support/AppDriver';
-import { signUp } from './support/onboarding';
+import { createCompany } from './support/onboarding';
 
 test('a new user creates a company and takes one freight from quote to paid', async ({ app, page }) => {
-  await test.step('create an account and a company', async () => {
-    await page.goto('/');
-    await signUp(app, `${randomUUID()}@eixo.test`);
-    await app.fill('Your name', 'Marina Alves');
-    await app.fill('Company name', 'Serra Azul Cargas');
-    await app.fill('Tax ID (CNPJ)', '11.222.333/0001-81');
-    await app.press('Create company');
-  });
+  await test.step('create an account and a company', () => createCompany(app));
 
   await test.step('quote for a new customer', async () => {
     await app.press(/^Make your first quote/);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { LOOPBACK_HOST, PORTS } from '../../../dev/environment';
 import { TEST_PASSWORD } from '../../support/testCompany';
 import { waitUntil } from '../../support/waitUntil';
@@ -18,6 +20,16 @@ export async function signUp(app: AppDriver, email: string): Promise<void> {
   await app.fill('E-mail', email);
   await app.fill('Password', TEST_PASSWORD);
   await app.press('Create account');
+}
+
+/** Opens the app, signs up a new manager and creates their company. */
+export async function createCompany(app: AppDriver): Promise<void> {
+  await app.page.goto('/');
+  await signUp(app, `${randomUUID()}@eixo.test`);
+  await app.fill('Your name', 'Marina Alves');
+  await app.fill('Company name', 'Serra Azul Cargas');
+  await app.fill('Tax ID (CNPJ)', '11.222.333/0001-81');
+  await app.press('Create company');
 }
 
 /** Starts on the users screen. */
