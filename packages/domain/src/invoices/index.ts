@@ -1,5 +1,5 @@
 export * from './invoice';
 export * from './invoiceLoads';
-export * from './parseInvoiceXml';
+export { parseInvoiceXml } from './parseInvoiceXml';
 export * from './readInvoiceFile';
 export * from './planInvoiceImport';

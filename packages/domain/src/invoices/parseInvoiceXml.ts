@@ -1,9 +1,12 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
-
 import { DomainError, type ErrorCode } from '../core';
-import type { ParsedInvoices } from './invoice';
+import type { Invoice, InvoiceError, ParsedInvoices } from './invoice';
 import { readInvoice } from './readInvoice';
-import { getText, listDescendants, type XmlNode } from './xmlNodes';
+import { createXmlParser, findChild, getText, type XmlNode } from './xmlNodes';
+
+const AUTHORIZED_STATUS_CODES = ['100', '150'];
+
+/** A few invoices. */
+export const CHUNK_LENGTH = 16_000;
 
 /** The element that identifies each document that users mistake for an invoice. */
 const OTHER_DOCUMENTS: [elementName: string, code: ErrorCode][] = [
@@ -14,57 +17,86 @@ const OTHER_DOCUMENTS: [elementName: string, code: ErrorCode][] = [
   ['resNFe', 'invoices.summary'],
 ];
 
-const parser = new XMLParser({
-  removeNSPrefix: true,
-  ignoreAttributes: (name) => name !== 'Id',
-  attributeNamePrefix: '',
-  parseTagValue: false,
-  // Decodes character references such as `&#227;`. No entity can be declared, since a DOCTYPE is refused.
-  htmlEntities: true,
-  // Item taxes and the signature are most of an invoice, and no load field comes from them.
-  stopNodes: ['*.imposto', '*.Signature'],
-});
-
-/** Reads an NF-e, with or without its protocol, or a batch of them. It never throws for bad input. */
-export function parseInvoiceXml(text: string): ParsedInvoices {
-  const result: ParsedInvoices = { invoices: [], errors: [] };
-  const collectError = (read: () => void): void => {
-    try {
-      read();
-    } catch (error) {
-      if (!(error instanceof DomainError)) throw error;
-      result.errors.push({ code: error.code, params: error.params });
-    }
-  };
-
-  collectError(() => {
-    const root = parseDocument(text.trim());
-    const protocolsByKey = new Map(
-      listDescendants(root, 'infProt').map((protocol) => [getText(protocol, 'chNFe'), protocol]),
-    );
-    for (const element of listInvoiceElements(root))
-      collectError(() => result.invoices.push(readInvoice(element, protocolsByKey)));
-  });
-  return result;
-}
-
-function parseDocument(xml: string): XmlNode {
-  if (xml === '') throw new DomainError('invoices.emptyFile');
-  if (!xml.startsWith('<')) throw new DomainError('invoices.notXml');
-  if (/<!DOCTYPE/i.test(xml)) throw new DomainError('invoices.doctype');
-  if (XMLValidator.validate(xml) !== true) throw new DomainError('invoices.malformed');
+/**
+ * Reads an NF-e, with or without its protocol, or a batch of them. It yields the fraction read between chunks
+ * of `text`, so that the caller can pause, and never throws for bad input.
+ */
+export function* parseInvoiceXml(text: string): Generator<number, ParsedInvoices> {
   try {
-    return parser.parse(xml);
-  } catch {
-    // The parser also refuses reserved element names and excessive nesting.
-    throw new DomainError('invoices.malformed');
+    return yield* parseDocument(text.trim());
+  } catch (error) {
+    return { invoices: [], errors: [toInvoiceError(error)] };
   }
 }
 
-function listInvoiceElements(root: XmlNode): XmlNode[] {
-  // A CT-e and an MDF-e list their invoices' keys in elements that are also called `infNFe`.
-  const elements = listDescendants(root, 'infNFe').filter((element) => 'ide' in element);
-  if (elements.length > 0) return elements;
-  const otherDocument = OTHER_DOCUMENTS.find(([name]) => listDescendants(root, name).length > 0);
+function* parseDocument(xml: string): Generator<number, ParsedInvoices> {
+  if (xml === '') throw new DomainError('invoices.emptyFile');
+  if (!xml.startsWith('<')) throw new DomainError('invoices.notXml');
+
+  const elementNames = new Set<string>();
+  const protocolsByKey = new Map<string, XmlNode>();
+  const results: (Invoice | InvoiceError)[] = [];
+  const parser = createXmlParser({
+    selectElement: (name) => {
+      elementNames.add(name);
+      return name === 'infNFe' || name === 'infProt';
+    },
+    onElement: (element, { Id = '' }) => {
+      if (element.name === 'infProt') protocolsByKey.set(getText(element, 'chNFe'), element);
+      // A CT-e and an MDF-e list their invoices' keys in elements that are also called `infNFe`.
+      else if (findChild(element, 'ide')) results.push(readInvoiceOrError(element, Id));
+    },
+  });
+
+  for (let startIndex = 0; startIndex < xml.length;) {
+    yield startIndex / xml.length;
+    const endIndex = findChunkEnd(xml, startIndex);
+    parser.write(xml.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  parser.end();
+
+  if (results.length > 0) return applyProtocols(results, protocolsByKey);
+  const otherDocument = OTHER_DOCUMENTS.find(([name]) => elementNames.has(name));
   throw new DomainError(otherDocument?.[1] ?? 'invoices.notAnInvoice');
+}
+
+/** A chunk ends between two tags: saxen rescans an unfinished tag, and misreads one with a `>` in a value. */
+function findChunkEnd(xml: string, startIndex: number): number {
+  const tagEndIndex = xml.indexOf('>', startIndex + CHUNK_LENGTH);
+  const nextTagIndex = tagEndIndex === -1 ? -1 : xml.indexOf('<', tagEndIndex);
+  return nextTagIndex === -1 ? xml.length : nextTagIndex;
+}
+
+function readInvoiceOrError(element: XmlNode, id: string): Invoice | InvoiceError {
+  try {
+    return readInvoice(element, id);
+  } catch (error) {
+    return toInvoiceError(error);
+  }
+}
+
+/** Refuses each invoice whose protocol, which follows it in the file, is not an authorization. */
+function applyProtocols(
+  results: (Invoice | InvoiceError)[],
+  protocolsByKey: ReadonlyMap<string, XmlNode>,
+): ParsedInvoices {
+  const checkedResults = results.map((result): Invoice | InvoiceError => {
+    if ('code' in result) return result;
+    const protocol = protocolsByKey.get(result.accessKey);
+    if (!protocol || AUTHORIZED_STATUS_CODES.includes(getText(protocol, 'cStat'))) return result;
+    return {
+      code: 'invoices.notAuthorized',
+      params: { number: result.number, reason: getText(protocol, 'xMotivo') },
+    };
+  });
+  return {
+    invoices: checkedResults.filter((result) => 'accessKey' in result),
+    errors: checkedResults.filter((result) => 'code' in result),
+  };
+}
+
+function toInvoiceError(error: unknown): InvoiceError {
+  if (!(error instanceof DomainError)) throw error;
+  return { code: error.code, params: error.params };
 }

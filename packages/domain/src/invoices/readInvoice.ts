@@ -14,7 +14,6 @@ import { findChild, getText, listChildren, type XmlNode } from './xmlNodes';
 
 const INVOICE_MODEL = '55';
 const CONSUMER_RECEIPT_MODEL = '65';
-const AUTHORIZED_STATUS_CODES = ['100', '150'];
 const DECIMAL_PATTERN = /^\d{1,13}(\.\d+)?$/;
 
 /** By `modFrete`: CIF and FOB. */
@@ -23,19 +22,16 @@ const FREIGHT_PAYERS = new Map<string, InvoicePartyRole>([
   ['1', 'recipient'],
 ]);
 
-/** Reads one `infNFe`. `protocolsByKey` holds the file's `infProt` elements. */
-export function readInvoice(element: XmlNode, protocolsByKey: ReadonlyMap<string, XmlNode>): Invoice {
+/** Reads one `infNFe`. `id` is its `Id` attribute. */
+export function readInvoice(element: XmlNode, id: string): Invoice {
   const identification = findChild(element, 'ide');
   const model = getText(identification, 'mod');
   if (model === CONSUMER_RECEIPT_MODEL) throw new DomainError('invoices.consumerReceipt');
   if (model !== INVOICE_MODEL) throw new DomainError('invoices.notAnInvoice');
-  const accessKey = extractAccessKey(getText(element, 'Id'));
+  const accessKey = extractAccessKey(id);
   if (!accessKey) throw new DomainError('invoices.invalidKey');
 
   const number = getAccessKeyNumber(accessKey);
-  const protocol = protocolsByKey.get(accessKey);
-  if (protocol && !AUTHORIZED_STATUS_CODES.includes(getText(protocol, 'cStat')))
-    throw new DomainError('invoices.notAuthorized', { number, reason: getText(protocol, 'xMotivo') });
 
   /** The sum of `field` over `nodes`. Issuers write 0 for a figure that they do not know. */
   const sumField = (nodes: XmlNode[], field: string, pattern = DECIMAL_PATTERN): number | null => {
@@ -63,15 +59,16 @@ export function readInvoice(element: XmlNode, protocolsByKey: ReadonlyMap<string
     productName: getShortText(product, 'xProd'),
     productCode: getDigits(product, 'NCM', 8),
     isTestInvoice: getText(identification, 'tpAmb') === '2',
-    hasOtherAddress: 'retirada' in element || 'entrega' in element,
+    hasOtherAddress: Boolean(findChild(element, 'retirada') ?? findChild(element, 'entrega')),
   };
 }
 
 function findMainProduct(element: XmlNode): XmlNode | undefined {
-  const getValue = (product: XmlNode): number => Number(getText(product, 'vProd'));
-  return listChildren(element, 'det')
-    .flatMap((item) => listChildren(item, 'prod'))
-    .sort((first, second) => getValue(second) - getValue(first))[0];
+  const items = listChildren(element, 'det').map((item) => {
+    const product = findChild(item, 'prod');
+    return { product, value: Number(getText(product, 'vProd')) };
+  });
+  return items.sort((first, second) => second.value - first.value)[0]?.product;
 }
 
 /** A malformed identifier is left empty, and the load then lists it as missing for its CT-e. */
@@ -95,7 +92,7 @@ function readParty(party: XmlNode | undefined, addressName: string): Party {
 }
 
 function getShortText(node: XmlNode | undefined, name: string): string {
-  return getText(node, name).slice(0, LIMITS.nameLength).trim();
+  return getText(node, name).normalize('NFC').replace(/\s+/g, ' ').slice(0, LIMITS.nameLength).trim();
 }
 
 function getDigits(node: XmlNode | undefined, name: string, length: number): string {

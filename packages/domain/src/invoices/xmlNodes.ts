@@ -1,28 +1,68 @@
-/** An element as fast-xml-parser returns it: a repeated child is an array, and a leaf is its text. */
+import { Parser } from 'saxen';
+
+import { DomainError } from '../core';
+
+/** An element, named without its namespace prefix. */
 export interface XmlNode {
-  [name: string]: string | XmlNode | (string | XmlNode)[];
+  name: string;
+  text: string;
+  children: XmlNode[];
+}
+
+interface XmlListener {
+  /** Called for each element outside a selected one. Returning `true` selects it. */
+  selectElement(name: string): boolean;
+  /** Called at the end tag of a selected element. */
+  onElement(element: XmlNode, attributes: Record<string, string>): void;
+}
+
+/** A streaming parser that builds only the selected elements. It refuses a syntax error and a DOCTYPE. */
+export function createXmlParser({ selectElement, onElement }: XmlListener): Parser {
+  const ancestors: XmlNode[] = [];
+  let current: XmlNode | undefined;
+  let selectedAttributes: Record<string, string> = {};
+  const refuseXml = (): never => {
+    throw new DomainError('invoices.malformed');
+  };
+
+  return new Parser()
+    .on('openTag', (qualifiedName, getAttributes) => {
+      const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+      if (!current && !selectElement(name)) return;
+      const node = { name, text: '', children: [] };
+      if (current) {
+        current.children.push(node);
+        ancestors.push(current);
+      } else selectedAttributes = getAttributes();
+      current = node;
+    })
+    .on('closeTag', () => {
+      const closedNode = current;
+      current = ancestors.pop();
+      if (closedNode && !current) onElement(closedNode, selectedAttributes);
+    })
+    .on('text', (text, decodeEntities) => {
+      if (current) current.text += decodeEntities(text);
+    })
+    .on('cdata', (text) => {
+      if (current) current.text += text;
+    })
+    .on('attention', (declaration) => {
+      throw new DomainError(/^<!DOCTYPE/i.test(declaration) ? 'invoices.doctype' : 'invoices.malformed');
+    })
+    .on('error', refuseXml)
+    .on('warn', refuseXml);
 }
 
 export function listChildren(node: XmlNode | undefined, name: string): XmlNode[] {
-  return [node?.[name] ?? []].flat().filter((child) => typeof child === 'object');
+  return node?.children.filter((child) => child.name === name) ?? [];
 }
 
 export function findChild(node: XmlNode | undefined, name: string): XmlNode | undefined {
-  return listChildren(node, name)[0];
+  return node?.children.find((child) => child.name === name);
 }
 
-/** The outermost elements called `name` at any depth. */
-export function listDescendants(node: XmlNode, name: string): XmlNode[] {
-  return Object.keys(node).flatMap((childName) =>
-    listChildren(node, childName).flatMap((child) =>
-      childName === name ? [child] : listDescendants(child, name),
-    ),
-  );
-}
-
-/** The text of the child or attribute `name` on one line, or `''`. */
+/** The trimmed text of the child `name`, or `''`. */
 export function getText(node: XmlNode | undefined, name: string): string {
-  const [child = ''] = [node?.[name] ?? []].flat();
-  const text = typeof child === 'string' ? child : getText(child, '#text');
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return findChild(node, name)?.text.trim() ?? '';
 }

@@ -23,6 +23,7 @@ import {
   DetailHeader,
   EmptyState,
   Notice,
+  ProgressBar,
   QueryView,
   Section,
   SegmentedControl,
@@ -36,8 +37,9 @@ const targetFormSchema = z.object({ loadId: idSchema.nullable() });
 export function InvoiceImportPage(): ReactNode {
   const { t } = useTranslation();
   const invoiceFiles = useInvoiceFiles();
-  const { files, pickFiles } = invoiceFiles;
+  const { files, pickFiles, readProgress } = invoiceFiles;
   if (files.length > 0) return <ImportPreviewScreen {...invoiceFiles} />;
+  if (readProgress !== null) return <ReadingScreen progress={readProgress} />;
   return (
     <Screen title={t('invoices.title')}>
       <EmptyState
@@ -50,11 +52,24 @@ export function InvoiceImportPage(): ReactNode {
   );
 }
 
+function ReadingScreen({ progress }: { progress: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('invoices.title')} bottomBar={<ProgressBar progress={progress} />}>
+      <EmptyState
+        icon="document-text-outline"
+        title={t('invoices.reading')}
+        hint={t('invoices.readingProgress', { percent: Math.floor(progress * 100) })}
+      />
+    </Screen>
+  );
+}
+
 function canTakeInvoices(load: Load): boolean {
   return load.status !== 'cancelled' && !isLiveTaxDocument(load.taxDocument);
 }
 
-function ImportPreviewScreen({ files, pickFiles, clearFiles }: InvoiceFiles): ReactNode {
+function ImportPreviewScreen({ files, pickFiles, readProgress, clearFiles }: InvoiceFiles): ReactNode {
   const { t } = useTranslation();
   const { loadId: openedLoadId = null } = useLocalSearchParams<{ loadId?: string }>();
   const [target, setTarget] = useState<Target>(openedLoadId ? 'existing' : 'new');
@@ -79,6 +94,8 @@ function ImportPreviewScreen({ files, pickFiles, clearFiles }: InvoiceFiles): Re
   });
   const saveLabel =
     target === 'new' ? t('invoices.createLoads', { count: drafts.length || 1 }) : t('invoices.addToLoad');
+
+  if (readProgress !== null) return <ReadingScreen progress={readProgress} />;
 
   // The preview would list the invoices of each created load as duplicates.
   if (save.progress) {

@@ -6,6 +6,8 @@ export const invoices = {
   chooseFiles: 'Choose XML files',
   addFiles: 'Add files',
   startOver: 'Start over',
+  reading: 'Reading the invoices',
+  readingProgress: '{{percent}}% read. You review them before saving.',
   headline_zero: 'No invoice found',
   headline_one: '{{count}} invoice found',
   headline_other: '{{count}} invoices found',

@@ -8,6 +8,8 @@ export const invoices: typeof english = {
   chooseFiles: 'Escolher arquivos XML',
   addFiles: 'Mais arquivos',
   startOver: 'Recomeçar',
+  reading: 'Lendo as notas',
+  readingProgress: '{{percent}}% lido. Você confere antes de salvar.',
   headline_zero: 'Nenhuma nota encontrada',
   headline_one: '{{count}} nota encontrada',
   headline_other: '{{count}} notas encontradas',

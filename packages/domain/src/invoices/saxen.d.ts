@@ -1,0 +1,12 @@
+// saxen publishes no types. These cover the streaming API in its README.
+declare module 'saxen' {
+  export class Parser {
+    on(event: 'openTag', listener: (name: string, getAttributes: () => Record<string, string>) => void): this;
+    on(event: 'closeTag', listener: (name: string) => void): this;
+    on(event: 'text', listener: (text: string, decodeEntities: (text: string) => string) => void): this;
+    on(event: 'cdata' | 'attention', listener: (text: string) => void): this;
+    on(event: 'error' | 'warn', listener: (error: Error) => void): this;
+    write(xml: string): this;
+    end(): Error | null;
+  }
+}
