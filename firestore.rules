@@ -50,7 +50,7 @@ service cloud.firestore {
         && isStamped()
         && data.id == id
         && data.companyId == request.auth.token.companyId
-        && isName(data.createdAt)
+        && isInstant(data.createdAt)
         && data.keys().toSet() == fields.concat(['id', 'companyId', 'createdAt', 'updatedAt', 'updatedBy']).toSet();
     }
 
@@ -76,12 +76,28 @@ service cloud.firestore {
     function isName(value) { return isText(value) && value != ''; }
     function isNote(value) { return value is string && value.size() <= 2000; }
     function isRequiredNote(value) { return isNote(value) && value != ''; }
-    function isDate(value) { return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'); }
     function isQuantity(value) { return value >= 0 && value <= 100000000; }
     function isCount(value) { return value is int && isQuantity(value); }
     function isDayCount(value) { return value is int && value >= 0 && value <= 3650; }
     function isCents(value) { return value is int && value >= 0 && value <= 100000000000; }
     function isTaxId(value) { return value.matches('[0-9]{11}|[A-Z0-9]{12}[0-9]{2}'); }
+
+    // The alternatives are days 1 to 28, days 29 and 30, day 31, and 29 February of a leap year.
+    function isDate(value) {
+      return value.matches('[0-9]{4}-((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|([0-9]{2}(0[48]|[2468][048]|[13579][26])|([02468][048]|[13579][26])00)-02-29');
+    }
+
+    function isInstant(value) {
+      return value.matches('.{10}T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]([.][0-9]{1,9})?Z') && isDate(value[0:10]);
+    }
+
+    // Rules cannot loop, so the items are checked as one string. Only a list of strings without spaces
+    // survives the round trip through `join` and `split`.
+    function isListOf(value, maxSize, itemPattern) {
+      return value == [] || (value.size() <= maxSize
+        && value.join(' ').split(' ') == value
+        && (value.join(' ') + ' ').matches('(' + itemPattern + ' )*'));
+    }
 
     function isAddress(value) {
       return value.size() == 7 && isText(value.street) && isText(value.number) && isText(value.district)
@@ -100,6 +116,13 @@ service cloud.firestore {
     function getTodayNumber(utcOffsetHours) {
       let now = request.time + duration.value(utcOffsetHours, 'h');
       return now.year() * 10000 + now.month() * 100 + now.day();
+    }
+
+    // UTC-2 is the first zone in Brazil to change date.
+    function isNotInFuture(date) { return toDateNumber(date) <= getTodayNumber(-2); }
+
+    function isUnchanged(field) {
+      return resource != null && resource.data[field] == request.resource.data[field];
     }
 
     function isLiveRecord(record) {
@@ -277,7 +300,7 @@ service cloud.firestore {
           && (data.volumeCount == null || isCount(data.volumeCount))
           && (data.weightKg == null || isQuantity(data.weightKg))
           && (data.cargoValueCents == null || isCents(data.cargoValueCents))
-          && data.invoiceKeys is list && data.invoiceKeys.size() <= 2000
+          && (isUnchanged('invoiceKeys') || isListOf(data.invoiceKeys, 2000, '[^ ]{1,200}'))
           && isOptionalParty(data.sender) && isOptionalParty(data.recipient);
       }
 
@@ -337,14 +360,15 @@ service cloud.firestore {
         };
       }
 
+      // Checking 100 stops would exceed the limit of 1,000 expressions, so readers drop a malformed one.
       function isValidTrip(data) {
         return isDate(data.plannedDate) && refersTo('vehicleId', 'vehicles') && refersTo('driverId', 'drivers')
           && refersTo('aggregateId', 'aggregates') && isText(data.vehiclePlate) && isText(data.driverName)
           && isText(data.aggregateName) && isCents(data.agreedFreightCents) && isCents(data.advanceCents)
           && data.advanceCents <= data.agreedFreightCents
           && data.stops is list && data.stops.size() <= 100
-          && data.trailerIds is list && data.trailerIds.size() <= 3
-          && data.crossedStates is list && data.crossedStates.size() <= 25;
+          && isListOf(data.trailerIds, 3, '[A-Za-z0-9_-]{1,128}')
+          && isListOf(data.crossedStates, 25, '[A-Z]{2}');
       }
     }
 
@@ -401,6 +425,7 @@ service cloud.firestore {
         && request.resource.data.diff(getInitialEntryState()).changedKeys().size() == 0
         && request.resource.data.kind in ['payable', 'receivable']
         && request.resource.data.amountCents > 0
+        && isWithinInstalmentLimit()
         && isValidEntry(request.resource.data);
       allow update: if canUpdate(['manager'], getEntryFields().concat(['status', 'paidCents', 'lastPaymentId',
           'lastPaymentDate', 'writtenOffCents', 'writeOffReason', 'reminderAt']))
@@ -417,6 +442,11 @@ service cloud.firestore {
           'status': 'open', 'source': 'manual', 'paidCents': 0, 'writtenOffCents': 0, 'writeOffReason': '',
           'serviceRecordId': null, 'lastPaymentId': null, 'lastPaymentDate': null, 'reminderAt': null
         };
+      }
+
+      // Instalment n, from the second on, has the id `<the first one's UUID>-<n>`.
+      function isWithinInstalmentLimit() {
+        return !id.matches('.{36}-[0-9]+') || int(id[37:id.size()]) <= 60;
       }
 
       function isValidEntry(data) {
@@ -470,7 +500,7 @@ service cloud.firestore {
             ? getEntryFields().concat(['status', 'reminderAt'])
             : ['description', 'dueDate', 'category', 'reminderAt'])
           && (after.amountCents == before.amountCents || (after.amountCents > 0 && after.amountCents >= after.paidCents))
-          && (after.reminderAt == null || isName(after.reminderAt))
+          && (after.reminderAt == null || isInstant(after.reminderAt))
           && isValidEntry(after);
       }
     }
@@ -481,12 +511,11 @@ service cloud.firestore {
           ['entryId', 'kind', 'amountCents', 'paymentDate', 'note', 'reversedPaymentId', 'transferId'])
         && isValidPayment(request.resource.data);
 
-      // UTC-2 is the first zone in Brazil to change date.
       function isValidPayment(data) {
         let entry = getAfter(getPath('financeEntries', data.entryId)).data;
         return isLiveRecord(entry) && entry.lastPaymentId == id && entry.kind == data.kind
           && data.amountCents is int && isDate(data.paymentDate) && isNote(data.note)
-          && toDateNumber(data.paymentDate) <= getTodayNumber(-2)
+          && isNotInFuture(data.paymentDate)
           && (data.transferId == null || isName(data.transferId))
           && (data.reversedPaymentId == null ? data.amountCents > 0 : isReversal(data));
       }
@@ -538,7 +567,18 @@ service cloud.firestore {
           && (data.tareKg == null || isQuantity(data.tareKg))
           && (data.axleCount == null || (data.axleCount is int && data.axleCount >= 1 && data.axleCount <= 12))
           && isText(data.licenseState) && isCount(data.odometerKm)
-          && data.odometerReadings is list && data.odometerReadings.size() <= 30 && data.archived is bool;
+          && areValidReadings(data.odometerReadings) && data.archived is bool;
+      }
+
+      // A write adds at most one reading, so checking that one checks them all.
+      function areValidReadings(readings) {
+        let newReadings = readings.removeAll(resource == null ? [] : resource.data.odometerReadings);
+        return readings.size() <= 30
+          && (newReadings == [] || (newReadings.size() == 1 && isReading(newReadings[0])));
+      }
+
+      function isReading(value) {
+        return value.size() == 2 && isDate(value.date) && isCount(value.odometerKm);
       }
     }
 
@@ -569,6 +609,8 @@ service cloud.firestore {
       function isValidPlan(data) {
         return data.type in ['oilChange', 'tyres', 'brakes', 'inspection', 'tachograph', 'repair', 'refuelling', 'other']
           && isCount(data.lastKm) && isDate(data.lastDate)
+          && (isUnchanged('lastKm') || data.lastKm <= getAfter(getPath('vehicles', data.vehicleId)).data.odometerKm)
+          && (isUnchanged('lastDate') || isNotInFuture(data.lastDate))
           && (data.everyKm != null || data.everyDays != null)
           && (data.everyKm == null || (isCount(data.everyKm) && data.everyKm > 0))
           && (data.everyDays == null || (isDayCount(data.everyDays) && data.everyDays > 0));

@@ -3,7 +3,7 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { getRelativeDate, TestCompany } from '../support/testCompany';
 
-async function openSettlement() {
+async function addUnsettledTrip() {
   const company = await TestCompany.create();
   const aggregate = await company.add('aggregates');
   const trip = await company.add('trips', {
@@ -13,6 +13,11 @@ async function openSettlement() {
     agreedFreightCents: 500_000,
     advanceCents: 200_000,
   });
+  return { company, trip };
+}
+
+async function openSettlement() {
+  const { company, trip } = await addUnsettledTrip();
   return { company, ...(await renderApp(company.manager, `/finance/settlement/${trip.id}`)) };
 }
 
@@ -66,6 +71,36 @@ test('a negative balance blocks the aggregate’s payment', async () => {
 
   await screen.findByText(/exceed the freight/);
   expect(await company.list('financeEntries')).toEqual([]);
+});
+
+test('the settlement warns of the live payables that were entered by hand for its aggregate', async () => {
+  const { company, trip } = await addUnsettledTrip();
+  const { aggregateId } = trip;
+  for (const fields of [
+    { aggregateId, category: 'other', amountCents: 30_000 },
+    { category: 'aggregate', amountCents: 5_000 },
+    { category: 'tolls' },
+    { aggregateId, source: 'advance' },
+    { aggregateId, status: 'cancelled' },
+    { aggregateId, tripId: null },
+  ])
+    await company.add('financeEntries', { kind: 'payable', tripId: trip.id, ...fields });
+
+  await renderApp(company.manager, `/finance/settlement/${trip.id}`);
+
+  expect(await screen.findByText(/^R\$\s350\.00 was also entered by hand/)).toBeOnTheScreen();
+});
+
+test('the entry form warns of a trip’s payable once its party is an aggregate', async () => {
+  const warning = /^The trip creates the payables for its advance and balance/;
+  const { company, trip } = await addUnsettledTrip();
+  await renderApp(company.manager, `/finance/new?kind=payable&tripId=${trip.id}`);
+  await screen.findByText(/T-0900/);
+  expect(screen.queryByText(warning)).toBeNull();
+
+  await pressButton('Aggregate', 'tab');
+
+  expect(await screen.findByText(warning)).toBeOnTheScreen();
 });
 
 test('the receipt itemizes deductions and withholdings, with users’ text escaped', async () => {

@@ -167,6 +167,12 @@ test.each([
     async (entryCount) => buildTransfer(await addEntries(entryCount), entryCount * 100_000),
   ],
   [
+    'markReminded',
+    MAX_ENTRIES_PER_REQUEST,
+    'finance.tooManyEntries',
+    async (entryCount) => ({ entryIds: (await addEntries(entryCount)).map(({ id }) => id) }),
+  ],
+  [
     'payAggregate',
     MAX_DEDUCTION_COUNT,
     'finance.tooManyDeductions',

@@ -122,3 +122,16 @@ test('a statement never holds another customer’s entry', async () => {
   request.entryIds.push((await company.add('financeEntries', { customerId: 'other' })).id);
   await expect(sendReminder()).rejects.toMatchObject({ code: 'finance.mixedParties' });
 });
+
+test('markReminded marks the open entries and skips a paid one', async () => {
+  const { company, request, listRemindedReferences } = await setUpReminder();
+  await callFunctionAs(company.manager, 'markReminded', request);
+  expect(await listRemindedReferences()).toEqual(['L-1021', 'L-1022']);
+});
+
+test('markReminded refuses a dispatcher', async () => {
+  const { company, request } = await setUpReminder();
+  await expect(
+    callFunctionAs(await company.addUser('dispatcher'), 'markReminded', request),
+  ).rejects.toMatchObject({ code: 'common.permissionDenied' });
+});

@@ -1,20 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
 import {
+  addCalendarDays,
   BODY_TYPES,
   BRAZILIAN_TIME_ZONES,
   EMPTY_ADDRESS,
   FINANCE_CATEGORIES,
+  getBusinessDate,
   LIMITS,
+  MAX_INSTALMENT_COUNT,
   pixKeySchema,
   SERVICE_TYPES,
   VEHICLE_KINDS,
 } from '@eixo/domain';
 
-import { buildInvoiceKey, buildStop } from '../../dev/seed/recordBuilders';
+import { adminFirestore } from '../../dev/admin';
+import { buildInvoiceKey, buildRecord, buildStop, getRelativeDate } from '../../dev/seed/recordBuilders';
 import { TestCompany } from '../support/testCompany';
 import { CLIENT_CREATES, CLIENT_UPDATES, overrideFields } from './clientWrites';
 import { commitAs, isAllowed } from './rulesSupport';
 
 const PARTY = { name: 'Móveis Aurora', taxId: '', stateRegistration: '', address: EMPTY_ADDRESS };
+const READING = { date: '2027-01-01', odometerKm: 1 };
+const VEHICLE_ODOMETER_KM = buildRecord('vehicles', 'company').odometerKm;
 
 const WRITE_BUILDERS = {
   ...CLIENT_UPDATES,
@@ -81,7 +89,7 @@ test.each([
     quotes: ['distanceKm', 'weightKg'],
     loads: ['volumeCount', 'weightKg'],
     vehicles: ['capacityKg', 'tareKg', 'odometerKm'],
-    maintenancePlans: ['everyKm', 'lastKm'],
+    maintenancePlans: ['everyKm'],
   }),
   ...listLimitCases(LIMITS.dayCount, buildNumber, {
     companies: ['paymentTermsDays', 'quoteValidityDays'],
@@ -90,7 +98,11 @@ test.each([
   }),
   ...listLimitCases(100, buildNumber, { companyRates: ['adValoremPct'], quotes: ['adValoremPct'] }),
   ['vehicles', 'axleCount', 12, buildNumber],
-  ['vehicles', 'odometerReadings', 30, buildListOf({ date: '2027-01-01', odometerKm: 1 })],
+  ['maintenancePlans', 'lastKm', VEHICLE_ODOMETER_KM, buildNumber],
+  ['vehicles', 'odometerReadings', LIMITS.quantity, (odometerKm) => [{ ...READING, odometerKm }]],
+  ['loads', 'invoiceKeys', LIMITS.nameLength, (length) => [buildInvoiceKey(1), buildText(length)]],
+  ['trips', 'trailerIds', 128, (length) => ['a'.repeat(length)]],
+  ['trips', 'crossedStates', 2, (length) => ['M'.repeat(length)]],
   ['loads', 'invoiceKeys', LIMITS.invoiceKeysPerLoad, buildListOf(buildInvoiceKey(1))],
   ['trips', 'stops', LIMITS.stopsPerTrip, buildListOf(buildStop('Santos, SP', 1))],
   ['trips', 'trailerIds', 3, buildListOf('trailer')],
@@ -142,9 +154,77 @@ test.each([
   ['aggregates', 'rntrc', '1234567'],
   ['collectionNotes', 'text', ''],
   ['financeEntries', 'dueDate', '2027-13-01'],
+  ['financeEntries', 'dueDate', '2027-02-29'],
+  ['financeEntries', 'dueDate', '2100-02-29'],
+  ['financeEntries', 'dueDate', '2027-04-31'],
+  ['financeEntries', 'createdAt', 'yesterday'],
+  ['financeEntries', 'createdAt', '2027-02-30T12:00:00.000Z'],
   ['loadCharges', 'amountCents', 0.5],
+  ['loads', 'invoiceKeys', buildInvoiceKey(1)],
+  ['loads', 'invoiceKeys', [buildInvoiceKey(1), 1]],
+  ['loads', 'invoiceKeys', [null]],
+  ['loads', 'invoiceKeys', [{}]],
+  ['trips', 'stops', 'Santos, SP'],
+  ['trips', 'trailerIds', [1]],
+  ['trips', 'trailerIds', ['vehicles/trailer']],
+  ['trips', 'crossedStates', ['MG SP']],
+  ['vehicles', 'odometerReadings', [null]],
+  ['vehicles', 'odometerReadings', [{ ...READING, date: 'yesterday' }]],
+  ['vehicles', 'odometerReadings', [{ ...READING, odometerKm: '1' }]],
+  ['vehicles', 'odometerReadings', [READING, null]],
 ])('%s.%s is denied as %j', async (collection, field, value) => {
   expect(await canWriteValue(collection, field, value)).toBe(false);
+});
+
+test.each(['2027-02-28', '2028-02-29', '2000-02-29', '2027-04-30', '2027-12-31'])(
+  'the date %s is allowed',
+  async (date) => {
+    expect(await canWriteValue('financeEntries', 'dueDate', date)).toBe(true);
+  },
+);
+
+test('a vehicle takes a 30th reading and no 31st', async () => {
+  const [[, path]] = await CLIENT_UPDATES.vehicles(company);
+  const readings = Array.from({ length: 31 }, (_, odometerKm) => ({ ...READING, odometerKm }));
+  await adminFirestore.doc(path).update({ odometerReadings: readings.slice(0, 29) });
+  const canWriteReadings = (length: number) =>
+    isAllowed(commitAs(company.manager, ['update', path, { odometerReadings: readings.slice(0, length) }]));
+  expect([await canWriteReadings(30), await canWriteReadings(31)]).toEqual([true, false]);
+});
+
+test('instalment 60 is allowed and instalment 61 is denied', async () => {
+  const canWriteInstalment = (instalmentNumber: number) => {
+    const entry = buildRecord('financeEntries', company.id, { id: `${randomUUID()}-${instalmentNumber}` });
+    return isAllowed(commitAs(company.manager, ['set', `financeEntries/${entry.id}`, entry]));
+  };
+  expect([
+    await canWriteInstalment(MAX_INSTALMENT_COUNT),
+    await canWriteInstalment(MAX_INSTALMENT_COUNT + 1),
+  ]).toEqual([true, false]);
+});
+
+test('a plan’s last date can be today in Brazil’s first time zone, and not the day after', async () => {
+  const today = getBusinessDate(new Date(), 'America/Noronha');
+  expect([
+    await canWriteValue('maintenancePlans', 'lastDate', today),
+    await canWriteValue('maintenancePlans', 'lastDate', addCalendarDays(today, 1)),
+  ]).toEqual([true, false]);
+});
+
+describe('a stored plan whose last km and date are past their limits', () => {
+  test.each([
+    [{ everyKm: 5_000 }, true],
+    [{ lastKm: VEHICLE_ODOMETER_KM + 1 }, false],
+    [{ lastDate: getRelativeDate(2) }, false],
+  ])('takes the change %j: %s', async (changes, expectedIsAllowed) => {
+    const plan = await company.add('maintenancePlans', {
+      vehicleId: (await company.add('vehicles')).id,
+      lastKm: VEHICLE_ODOMETER_KM + 9,
+      lastDate: getRelativeDate(9),
+    });
+    const request = commitAs(company.manager, ['update', `maintenancePlans/${plan.id}`, changes]);
+    expect(await isAllowed(request)).toBe(expectedIsAllowed);
+  });
 });
 
 // Firestore evaluates at most 1,000 expressions per request, and this write needs the most.
@@ -158,6 +238,7 @@ test('a load that a quote creates with both parties is allowed', async () => {
     volumeCount: 1,
     weightKg: 1,
     cargoValueCents: 1,
+    invoiceKeys: [buildInvoiceKey(1)],
     sender: PARTY,
     recipient: PARTY,
   };
@@ -168,4 +249,17 @@ test('a load that a quote creates with both parties is allowed', async () => {
     counterWrite,
   );
   expect(await isAllowed(request)).toBe(true);
+});
+
+test('a trip with every reference and every list full is allowed', async () => {
+  const addId = async (collection) => (await company.add(collection)).id;
+  const writes = overrideFields(await CLIENT_CREATES.trips(company), 'trips', {
+    vehicleId: await addId('vehicles'),
+    driverId: await addId('drivers'),
+    aggregateId: await addId('aggregates'),
+    trailerIds: Array.from({ length: 3 }, () => randomUUID()),
+    crossedStates: Array(25).fill('MG'),
+    stops: Array(LIMITS.stopsPerTrip).fill(buildStop('Santos, SP', 1)),
+  });
+  expect(await isAllowed(commitAs(company.manager, ...writes))).toBe(true);
 });

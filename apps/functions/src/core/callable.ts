@@ -12,7 +12,12 @@ import { type CallableFunction, type CallableRequest, HttpsError, onCall } from 
 import type * as z from 'zod';
 
 import type { Dependencies } from './dependencies';
-import { readSnapshot, runRecordTransaction, type ServerTransaction } from './transaction';
+import {
+  readSnapshot,
+  runReadOnlyTransaction,
+  runRecordTransaction,
+  type ServerTransaction,
+} from './transaction';
 
 export type Callable<Result> = CallableFunction<unknown, Promise<CallableResponse<Result>>>;
 
@@ -26,8 +31,10 @@ export interface AccountContext extends Dependencies {
 export interface MemberContext extends Dependencies {
   user: User;
   actor: Actor;
-  /** The app refetches the records that `work` reads or writes before it reports success. */
+  /** The app refetches the records that hold the result of `work` before it reports success. */
   runTransaction<Result>(work: (transaction: ServerTransaction) => Promise<Result>): Promise<Result>;
+  /** For `work` that only reads. It locks nothing, and the app refetches nothing. */
+  readRecords<Result>(work: (transaction: ServerTransaction) => Promise<Result>): Promise<Result>;
 }
 
 export async function findUser({ firestore }: Dependencies, userId: string): Promise<User | null> {
@@ -54,8 +61,13 @@ export function defineMemberCallable<Schema extends z.ZodType, Result>(
           for (const path of await transaction.listPaths()) paths.set(`${path.collection}/${path.id}`, path);
           return result;
         });
+      const readRecords: MemberContext['readRecords'] = (work) =>
+        runReadOnlyTransaction(dependencies, actor, work);
       const request = parseOrThrow(definition.requestSchema, data);
-      const result = await handleRequest({ ...dependencies, user, actor, runTransaction }, request);
+      const result = await handleRequest(
+        { ...dependencies, user, actor, runTransaction, readRecords },
+        request,
+      );
       return { result, paths: [...paths.values()] };
     });
 }

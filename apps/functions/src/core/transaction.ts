@@ -75,3 +75,16 @@ export function runRecordTransaction<Result>(
     return result;
   });
 }
+
+/** Runs `work` on one consistent snapshot, without locks or a commit. Its writes would be discarded. */
+export function runReadOnlyTransaction<Result>(
+  { firestore, clock }: Pick<Dependencies, 'firestore' | 'clock'>,
+  actor: Actor,
+  work: (transaction: ServerTransaction) => Promise<Result>,
+): Promise<Result> {
+  return firestore.runTransaction(
+    (firestoreTransaction) =>
+      work(new ServerTransaction(firestore, firestoreTransaction, actor, clock.now())),
+    { readOnly: true },
+  );
+}

@@ -17,7 +17,7 @@ import { sendCompanyMailOnce } from '../core/sendCompanyMailOnce';
 export const sendReminder = defineMemberCallable(
   { roles: PERMISSIONS.financeEntries.write, requestSchema: sendReminderRequestSchema },
   async (context, { reminderId, entryIds, locale }) => {
-    const { company, customer, entries } = await context.runTransaction(async (transaction) => {
+    const { company, customer, entries } = await context.readRecords(async (transaction) => {
       const remindableEntries = await listRemindableEntries(transaction, entryIds);
       const [{ customerId, companyId }] = remindableEntries;
       return {

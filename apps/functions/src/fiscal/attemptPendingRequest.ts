@@ -38,8 +38,10 @@ export async function attemptPendingRequest(
 /** The attempt is counted before it is made, so the one after a crash queries first. */
 async function startAttempt(transaction: RecordTransaction, documentId: string): Promise<AttemptStart> {
   const { now } = transaction;
-  const document = await transaction.get('taxDocuments', documentId);
-  const { xml, request, queryTimes } = await transaction.get('taxDocumentContents', documentId);
+  const [document, { xml, request, queryTimes }] = await Promise.all([
+    transaction.get('taxDocuments', documentId),
+    transaction.get('taxDocumentContents', documentId),
+  ]);
   if (!request) return { status: 'settled', document };
 
   const earliestTime = getEarliestAttemptTime(request, queryTimes, now);

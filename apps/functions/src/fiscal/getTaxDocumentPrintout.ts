@@ -12,8 +12,8 @@ import { readPrintout } from './readPrintout';
 /** The XML is read here because a manifest's XML holds prices, which its printing dispatcher must not get. */
 export const getTaxDocumentPrintout = defineMemberCallable(
   { roles: FISCAL_ROLES, requestSchema: taxDocumentRequestSchema },
-  async ({ user, runTransaction }, { documentId }): Promise<TaxDocumentPrintout> => {
-    const [document, { xml }] = await runTransaction(async (transaction) => {
+  async ({ user, readRecords }, { documentId }): Promise<TaxDocumentPrintout> => {
+    const [document, { xml }] = await readRecords(async (transaction) => {
       const storedDocument = await transaction.get('taxDocuments', documentId);
       requireDocumentAccess(user, storedDocument.kind);
       if (!hasAuthorizedXml(storedDocument)) throw new DomainError('fiscal.neverAuthorized');

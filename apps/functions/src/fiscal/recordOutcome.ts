@@ -33,8 +33,10 @@ export async function recordOutcome(
   attempt: Attempt,
   outcome: Outcome,
 ): Promise<TaxDocument> {
-  const document = await transaction.get('taxDocuments', attempt.document.id);
-  const { request } = await transaction.get('taxDocumentContents', document.id);
+  const [document, { request }] = await Promise.all([
+    transaction.get('taxDocuments', attempt.document.id),
+    transaction.get('taxDocumentContents', attempt.document.id),
+  ]);
   // A concurrent attempt may have settled the request, and another request may have followed it.
   const isCurrent =
     request?.requestedAt === attempt.request.requestedAt &&

@@ -90,9 +90,11 @@ async function readCarriedLoad(
   load: Load,
   environment: FiscalEnvironment,
 ): Promise<ManifestSubject['loads'][number]> {
-  const customer = load.customerId === null ? null : await transaction.get('customers', load.customerId);
-  const chargeCents = await findChargeCents(transaction, load.id);
-  const document = await findLatestDocument(transaction, 'transport', load.id);
+  const [customer, chargeCents, document] = await Promise.all([
+    load.customerId === null ? null : transaction.get('customers', load.customerId),
+    findChargeCents(transaction, load.id),
+    findLatestDocument(transaction, 'transport', load.id),
+  ]);
   const isUsable =
     document?.status === 'authorized' &&
     document.pendingEvent === null &&

@@ -5,10 +5,8 @@ import { defineMemberCallable } from '../core/callable';
 
 export const testFiscalConnection = defineMemberCallable(
   { roles: PERMISSIONS.fiscalSettings.write, requestSchema: z.object({}) },
-  async ({ fiscalGateway, actor, runTransaction }): Promise<ConnectionTestResult> => {
-    const settings = await runTransaction((transaction) =>
-      transaction.find('fiscalSettings', actor.companyId),
-    );
+  async ({ fiscalGateway, actor, readRecords }): Promise<ConnectionTestResult> => {
+    const settings = await readRecords((transaction) => transaction.find('fiscalSettings', actor.companyId));
     if (!settings?.certificate || settings.address.state === '') throw new DomainError('sefaz.notTestable');
     return fiscalGateway.checkService(actor.companyId);
   },

@@ -1,1 +1,1 @@
-export { cancelLoad, updateLoad } from './loadCallables';
+export { cancelLoad, importLoads, updateLoad } from './loadCallables';

@@ -10,6 +10,12 @@ export const updateLoad = defineMemberCallable(
   ({ runTransaction }, request) => runTransaction((transaction) => domain.updateLoad(transaction, request)),
 );
 
+/** A callable because the rules let a client transaction take only one number. */
+export const importLoads = defineMemberCallable(
+  { roles, requestSchema: domain.importLoadsRequestSchema },
+  ({ runTransaction }, request) => runTransaction((transaction) => domain.importLoads(transaction, request)),
+);
+
 export const cancelLoad = defineMemberCallable(
   { roles, requestSchema: domain.cancelLoadRequestSchema },
   ({ runTransaction }, { loadId }) => runTransaction((transaction) => domain.cancelLoad(transaction, loadId)),

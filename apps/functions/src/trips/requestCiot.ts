@@ -80,8 +80,8 @@ async function obtainCode(gateway: CiotGateway, request: CiotRequest): Promise<s
 /** Returns the trip's CIOT, which it requests from the payment institution when the trip has none. */
 export const requestCiot = defineMemberCallable(
   { roles: PERMISSIONS.trips.write, requestSchema: tripRequestSchema },
-  async ({ ciotGateway, runTransaction }, { tripId }) => {
-    const request = await runTransaction((transaction) => prepareRequest(transaction, tripId));
+  async ({ ciotGateway, readRecords, runTransaction }, { tripId }) => {
+    const request = await readRecords((transaction) => prepareRequest(transaction, tripId));
     const grantedCode = request && (await obtainCode(ciotGateway, request));
 
     return runTransaction(async (transaction) => {

@@ -15,6 +15,9 @@ export const sendReminderRequestSchema = z.object({
 });
 export type SendReminderRequest = z.infer<typeof sendReminderRequestSchema>;
 
+export const markRemindedRequestSchema = sendReminderRequestSchema.pick({ entryIds: true });
+export type MarkRemindedRequest = z.infer<typeof markRemindedRequestSchema>;
+
 /** The receivables among `entryIds` that are still open. They must all belong to one party. */
 export async function listRemindableEntries(
   transaction: RecordTransaction,

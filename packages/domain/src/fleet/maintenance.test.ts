@@ -36,6 +36,15 @@ test.each([
   expect(listPlanStates([buildPlan({ everyDays: 100 })], odometerKm, TODAY)[0].remaining).toEqual(expected);
 });
 
+test('readings whose dates are out of order give no forecast', () => {
+  const odometerReadings = [
+    { date: TODAY, odometerKm: 50_000 },
+    { date: '2027-01-01', odometerKm: 50_001 },
+  ];
+  const plan = buildPlan({ everyKm: 100_000_000 });
+  expect(forecastPlan(plan, { odometerKm: 50_001, odometerReadings }, TODAY)).toBeNull();
+});
+
 describe('forecastPlan', () => {
   // 200 km a day since February. The first reading is older than the 90-day window.
   const vehicle = {

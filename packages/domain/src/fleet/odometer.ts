@@ -43,12 +43,12 @@ export function findContradictingReading(
   return odometerReadings.filter((reading) => reading.date < date && reading.odometerKm > odometerKm).at(-1);
 }
 
-/** The mean over the last 90 days' readings, or `null` when they show no movement. */
+/** The mean over the last 90 days' readings, or `null` when they show no movement or are out of order. */
 export function calculateKmPerDay({ odometerReadings }: Odometer, today: CalendarDate): number | null {
   const startDate = addCalendarDays(today, -MILEAGE_WINDOW_DAYS);
   const first = odometerReadings.find((reading) => reading.date >= startDate);
   const last = odometerReadings.at(-1);
-  if (!first || !last || last.odometerKm <= first.odometerKm) return null;
+  if (!first || !last || last.odometerKm <= first.odometerKm || last.date <= first.date) return null;
   return (last.odometerKm - first.odometerKm) / countDaysBetween(first.date, last.date);
 }
 

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import type { CalendarDate } from '../core';
+import { type CalendarDate, DomainError } from '../core';
 import { getChangedFields, type RecordTransaction } from '../records';
 import { type MaintenancePlan, maintenancePlanSchema, SERVICE_TYPES } from './schemas';
 
@@ -21,13 +21,23 @@ export function createPlanInputSchema(odometerKm: number, today: CalendarDate): 
     .refine(({ lastDate }) => lastDate <= today, { path: ['lastDate'], error: 'fleet.futureDate' });
 }
 
+/** The form compares with the cached odometer, which a colleague may have corrected since. */
+async function assertLastKmWithinOdometer(
+  transaction: RecordTransaction,
+  vehicleId: string,
+  lastKm: number,
+): Promise<void> {
+  const { odometerKm } = await transaction.get('vehicles', vehicleId);
+  if (lastKm > odometerKm) throw new DomainError('fleet.lastKmAboveOdometer');
+}
+
 export async function createMaintenancePlan(
   transaction: RecordTransaction,
   id: string,
   vehicleId: string,
   input: PlanInput,
 ): Promise<void> {
-  await transaction.get('vehicles', vehicleId);
+  await assertLastKmWithinOdometer(transaction, vehicleId, input.lastKm);
   await transaction.createOnce('maintenancePlans', id, { ...input, vehicleId });
 }
 
@@ -37,5 +47,8 @@ export async function updateMaintenancePlan(
   openedPlan: MaintenancePlan,
   input: PlanInput,
 ): Promise<void> {
-  await transaction.update('maintenancePlans', openedPlan.id, getChangedFields(openedPlan, input));
+  const changes = getChangedFields(openedPlan, input);
+  if (changes.lastKm !== undefined)
+    await assertLastKmWithinOdometer(transaction, openedPlan.vehicleId, changes.lastKm);
+  await transaction.update('maintenancePlans', openedPlan.id, changes);
 }

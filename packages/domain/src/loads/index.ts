@@ -1,4 +1,5 @@
 export * from './cancelLoad';
+export * from './importLoads';
 export * from './invoiceKeys';
 export * from './loadInput';
 export * from './loadRules';

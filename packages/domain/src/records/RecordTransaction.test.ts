@@ -62,3 +62,25 @@ test('a tombstone keeps no personal field', async () => {
     'updatedBy',
   ]);
 });
+
+test('a transaction with writes lists its written and replayed records, and no other that it read', async () => {
+  const store = new MemoryStore();
+  const [readDriver, replayedDriver] = [store.add('drivers'), store.add('drivers', DRIVER)];
+  const paths = await store.runTransaction(async (transaction) => {
+    await transaction.get('drivers', readDriver.id);
+    await transaction.createOnce('drivers', replayedDriver.id, DRIVER);
+    await transaction.createOnce('drivers', 'new', DRIVER);
+    return transaction.listPaths();
+  });
+  expect(paths.map(({ id }) => id)).toEqual([replayedDriver.id, 'new']);
+});
+
+test('a transaction without writes lists every record that it read', async () => {
+  const store = new MemoryStore();
+  const { id } = store.add('drivers');
+  const paths = await store.runTransaction(async (transaction) => {
+    await Promise.all([transaction.get('drivers', id), transaction.find('drivers', 'missing')]);
+    return transaction.listPaths();
+  });
+  expect(paths).toEqual([{ collection: 'drivers', id }]);
+});

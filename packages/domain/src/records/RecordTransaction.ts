@@ -8,6 +8,7 @@ import {
   type RecordOf,
   type RecordPath,
 } from './collections';
+import { dropMalformedItems } from './malformedItems';
 import { parseOrThrow } from './validation';
 
 export interface Actor {
@@ -29,6 +30,8 @@ export interface PendingWrite extends RecordPath {
 interface TrackedDocument extends RecordPath {
   stored: StoredDocument | null;
   current: StoredDocument | null;
+  /** The operation wrote the record, or would have if an earlier attempt had not. */
+  isResult: boolean;
 }
 
 /**
@@ -57,6 +60,11 @@ export class RecordTransaction {
     return record;
   }
 
+  /** Reads `paths` concurrently, so that operations that must run in sequence do not wait for each read. */
+  async prefetchRecords(paths: readonly RecordPath[]): Promise<void> {
+    await Promise.all(paths.map(({ collection, id }) => this.trackDocument(collection, id)));
+  }
+
   /** Whether an earlier attempt already created `id`. Throws when the record differs from `fields`. */
   async isReplay<C extends CollectionName>(
     collection: C,
@@ -64,9 +72,10 @@ export class RecordTransaction {
     fields: Partial<RecordFields<C>>,
   ): Promise<boolean> {
     const record = await this.find(collection, id);
-    if (record && hasChangedFields(record, fields))
-      throw new DomainError('common.conflict', { collection, id });
-    return record !== null;
+    if (!record) return false;
+    if (hasChangedFields(record, fields)) throw new DomainError('common.conflict', { collection, id });
+    (await this.trackDocument(collection, id)).isResult = true;
+    return true;
   }
 
   async create<C extends CollectionName>(
@@ -119,6 +128,7 @@ export class RecordTransaction {
     const document = await this.trackDocument(collection, id);
     const tombstone = { id, companyId: this.actor.companyId, deletedAt: this.now.toISOString() };
     document.current = tombstone;
+    document.isResult = true;
   }
 
   /** The date of `now` in the company's time zone. */
@@ -135,10 +145,16 @@ export class RecordTransaction {
     return lastNumber;
   }
 
-  /** Every record that the transaction read or wrote. */
+  /**
+   * The records that hold the operation's result. A transaction without writes can be the retry of one
+   * whose reply was lost, so it lists every record that it read.
+   */
   async listPaths(): Promise<RecordPath[]> {
     const documents = await Promise.all(this.documents.values());
-    return documents.filter(({ current }) => current).map(({ collection, id }) => ({ collection, id }));
+    const hasWrites = (await this.listWrites()).length > 0;
+    return documents
+      .filter(({ current, isResult }) => (hasWrites ? isResult : current))
+      .map(({ collection, id }) => ({ collection, id }));
   }
 
   /** One write per changed document; an update holds only the changed fields. */
@@ -161,6 +177,7 @@ export class RecordTransaction {
       ...fields,
     });
     document.current = record;
+    document.isResult = true;
     return record as RecordOf<C>;
   }
 
@@ -168,7 +185,10 @@ export class RecordTransaction {
     const key = `${collection}/${id}`;
     const document =
       this.documents.get(key) ??
-      this.readDocument({ collection, id }).then((stored) => ({ collection, id, stored, current: stored }));
+      this.readDocument({ collection, id }).then((data) => {
+        const stored = data && dropMalformedItems(collection, data);
+        return { collection, id, stored, current: stored, isResult: false };
+      });
     this.documents.set(key, document);
     return document;
   }

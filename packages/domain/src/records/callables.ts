@@ -5,7 +5,7 @@ export const FUNCTIONS_REGION = 'southamerica-east1';
 
 export interface CallableResponse<Result> {
   result: Result;
-  /** The records that the call read or wrote. The app refetches them before it reports success. */
+  /** The records that hold the call's result. The app refetches them before it reports success. */
   paths: RecordPath[];
 }
 

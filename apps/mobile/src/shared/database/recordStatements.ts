@@ -1,4 +1,10 @@
-import { isTombstone, normalizeSearchText, type RecordOf, type Tombstone } from '@eixo/domain';
+import {
+  dropMalformedItems,
+  isTombstone,
+  normalizeSearchText,
+  type RecordOf,
+  type Tombstone,
+} from '@eixo/domain';
 
 import { type CachedCollection, listRecordColumns, TABLES } from './cacheSchema';
 import { buildCopyStatements } from './copyStatements';
@@ -24,7 +30,7 @@ export function buildRecordStatements<C extends CachedCollection>(
   const ids = documents.map(({ data }) => data.id);
   const deletedIds = documents.filter(({ data }) => isTombstone(data)).map(({ data }) => data.id);
   const records = documents.flatMap(({ version, data }) =>
-    isTombstone(data) ? [] : [{ version, record: data }],
+    isTombstone(data) ? [] : [{ version, record: dropMalformedItems(collection, data) }],
   );
 
   const rows = records.map(({ version, record }) => [

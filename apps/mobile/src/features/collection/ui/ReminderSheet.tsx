@@ -1,7 +1,7 @@
 import {
   buildCustomerStatement,
   type FinanceEntry,
-  markEntriesReminded,
+  type MarkRemindedRequest,
   type SendReminderRequest,
 } from '@eixo/domain';
 import { router } from 'expo-router';
@@ -45,7 +45,7 @@ export function ReminderSheet({ party, entries, onDismiss }: ReminderSheetProps)
     onDismiss();
   });
   const markSent = useInlineAction(async () => {
-    await workspace.write((transaction) => markEntriesReminded(transaction, entryIds));
+    await workspace.call('markReminded', { entryIds } satisfies MarkRemindedRequest);
     showMessage(t('finance.reminder.marked'));
     onDismiss();
   });

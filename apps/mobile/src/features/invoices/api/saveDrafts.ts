@@ -1,9 +1,9 @@
 import {
-  createCustomer,
-  createLoad,
+  buildImportRequests,
+  createCustomerIfMissing,
   getChangedFields,
+  type ImportedLoad,
   type Load,
-  type LoadInput,
   loadInputSchema,
   parseOrThrow,
   type UpdateLoadRequest,
@@ -13,46 +13,37 @@ import type { Workspace } from '@/shared/session';
 
 import type { LoadDraft } from '../model/useInvoiceImport';
 
-// Record ids derive from `importId`, so a retry after a partial failure repeats no load or customer.
-
-/** Refuses a load that is over a limit before any customer or other load is written. */
-function validateDraft({ input }: LoadDraft): void {
-  parseOrThrow(loadInputSchema.partial(), input);
-}
-
-async function saveCustomer(
-  workspace: Workspace,
+/**
+ * Throws for a load that is over a limit. Record ids derive from `importId`, so a retry after a partial
+ * failure repeats no load or customer.
+ */
+function toImportedLoad(
   importId: string,
-  { needsCustomer, knownCustomer, newCustomer, createsCustomer }: LoadDraft,
-): Promise<Pick<Partial<LoadInput>, 'customerId'>> {
-  if (!needsCustomer) return {};
-  if (!newCustomer || !createsCustomer) return { customerId: knownCustomer?.id ?? null };
-  const customerId = `${importId}-${newCustomer.taxId}`;
-  await workspace.write(async (transaction) => {
-    // Several drafts can share a payer, and their invoices can spell it differently.
-    if (!(await transaction.find('customers', customerId)))
-      await createCustomer(transaction, customerId, newCustomer);
-  });
-  return { customerId };
+  { id: draftId, input, needsCustomer, knownCustomer, newCustomer, createsCustomer }: LoadDraft,
+): ImportedLoad {
+  parseOrThrow(loadInputSchema.partial(), input);
+  const id = `${importId}-${draftId}`;
+  if (!needsCustomer) return { id, input, newCustomer: null };
+  if (!newCustomer || !createsCustomer)
+    return { id, input: { ...input, customerId: knownCustomer?.id ?? null }, newCustomer: null };
+  return { id, input: { ...input, customerId: `${importId}-${newCustomer.taxId}` }, newCustomer };
 }
 
-/** Creates the loads one at a time, since each takes the next number. Resolves to their ids. */
+/** Validates every draft, then creates the loads in the order of `drafts`. Resolves to their ids. */
 export async function createDraftLoads(
   workspace: Workspace,
   importId: string,
   drafts: LoadDraft[],
   reportProgress: (createdCount: number) => void,
 ): Promise<string[]> {
-  drafts.forEach(validateDraft);
-  const loadIds: string[] = [];
-  for (const draft of drafts) {
-    reportProgress(loadIds.length);
-    const loadId = `${importId}-${draft.id}`;
-    const input = { ...draft.input, ...(await saveCustomer(workspace, importId, draft)) };
-    await workspace.write((transaction) => createLoad(transaction, loadId, input));
-    loadIds.push(loadId);
+  const importedLoads = drafts.map((draft) => toImportedLoad(importId, draft));
+  let createdCount = 0;
+  for (const request of buildImportRequests(importedLoads)) {
+    reportProgress(createdCount);
+    await workspace.call('importLoads', request);
+    createdCount += request.loads.length;
   }
-  return loadIds;
+  return importedLoads.map(({ id }) => id);
 }
 
 export async function addDraftToLoad(
@@ -61,10 +52,10 @@ export async function addDraftToLoad(
   draft: LoadDraft,
   load: Load,
 ): Promise<void> {
-  validateDraft(draft);
-  const changes = getChangedFields(load, {
-    ...draft.input,
-    ...(await saveCustomer(workspace, importId, draft)),
-  });
+  const { input, newCustomer } = toImportedLoad(importId, draft);
+  const { customerId } = input;
+  if (newCustomer && customerId)
+    await workspace.write((transaction) => createCustomerIfMissing(transaction, customerId, newCustomer));
+  const changes = getChangedFields(load, input);
   await workspace.call('updateLoad', { loadId: load.id, changes } satisfies UpdateLoadRequest);
 }
