@@ -2,61 +2,50 @@ import type { CalendarDate, FinanceEntry, Quote, ReportFigure, Trip } from '@eix
 
 import { defineQuery, type PageParams, Sql, sql } from '@/shared/database';
 
-import { selectLedger } from './ledger';
-import { matchAgingBucket, matchQuoteOutcome, matchStartedTrips, selectVehicleDistances } from './queries';
+import { type Addends, getLedger } from './ledger';
+import { getVehicleDistances, matchAgingBucket, matchQuoteOutcome, matchStartedTrips } from './queries';
 
-interface FigureSource {
+interface FigureSource extends Addends {
   collection: 'financeEntries' | 'trips' | 'quotes';
-  /** One row per addend of the figure. Columns: `id`, `record_id`, `date`, `amount`. */
-  rows: Sql;
-}
-
-function selectLedgerRows(ledger: Sql): FigureSource {
-  return {
-    collection: 'financeEntries',
-    rows: sql`SELECT id, entry_id AS record_id, date, amount_cents AS amount FROM (${ledger})`,
-  };
 }
 
 function getFigureSource(target: ReportFigure, today: CalendarDate): FigureSource {
   switch (target.figure) {
     case 'revenue':
-      return selectLedgerRows(selectLedger('receivable', target));
+      return { collection: 'financeEntries', ...getLedger('receivable', target) };
     case 'costs':
-      return selectLedgerRows(selectLedger('payable', target));
+      return { collection: 'financeEntries', ...getLedger('payable', target) };
     case 'unlinkedRevenue':
-      return selectLedgerRows(selectLedger('receivable', target, null));
+      return { collection: 'financeEntries', ...getLedger('receivable', target, null) };
     case 'customerRevenue':
-      return selectLedgerRows(selectLedger('receivable', target, target.customerId));
+      return { collection: 'financeEntries', ...getLedger('receivable', target, target.customerId) };
     case 'vehicleCosts':
-      return selectLedgerRows(selectLedger('payable', target, target.vehicleId));
+      return { collection: 'financeEntries', ...getLedger('payable', target, target.vehicleId) };
     case 'vehicleDistance':
-      return {
-        collection: 'trips',
-        rows: sql`
-          SELECT trip_id AS id, trip_id AS record_id, delivered_date AS date, total_km AS amount
-          FROM (${selectVehicleDistances(target.vehicleId, target)})`,
-      };
+      return { collection: 'trips', ...getVehicleDistances(target.vehicleId, target) };
     case 'trips':
       return {
         collection: 'trips',
-        rows: sql`
-          SELECT id, id AS record_id, started_date AS date, total_km AS amount FROM trips
-          WHERE ${matchStartedTrips(target)}`,
+        rows: sql`FROM trips WHERE ${matchStartedTrips(target)}`,
+        recordId: sql`id`,
+        date: sql`started_date`,
+        amount: sql`total_km`,
       };
     case 'quotes':
       return {
         collection: 'quotes',
-        rows: sql`
-          SELECT id, id AS record_id, quote_date AS date, total_cents AS amount
-          FROM quotes WHERE ${matchQuoteOutcome(target.outcome, { ...target, today })}`,
+        rows: sql`FROM quotes WHERE ${matchQuoteOutcome(target.outcome, { ...target, today })}`,
+        recordId: sql`id`,
+        date: sql`quote_date`,
+        amount: sql`total_cents`,
       };
     case 'aging':
       return {
         collection: 'financeEntries',
-        rows: sql`
-          SELECT id, id AS record_id, due_date AS date, balance_cents AS amount FROM financeEntries
-          WHERE ${matchAgingBucket(target.bucket, today)}`,
+        rows: sql`FROM financeEntries WHERE ${matchAgingBucket(target.bucket, today)}`,
+        recordId: sql`id`,
+        date: sql`due_date`,
+        amount: sql`balance_cents`,
       };
   }
 }
@@ -76,9 +65,9 @@ export const getFigureTotal = defineQuery(
   'getFigureTotal',
   ['financeEntries', 'payments', 'trips', 'quotes'],
   async (cache, { target, today }: FigureParams): Promise<FigureTotal> => {
-    const { collection, rows } = getFigureSource(target, today);
+    const { collection, rows, amount } = getFigureSource(target, today);
     const [sums] = await cache.selectRows<Omit<FigureTotal, 'unit'>>(
-      sql`SELECT COUNT(*) AS rowCount, TOTAL(amount) AS total FROM (${rows})`,
+      sql`SELECT COUNT(*) AS rowCount, TOTAL(${amount}) AS total ${rows}`,
     );
     return {
       rowCount: sums?.rowCount ?? 0,
@@ -100,17 +89,20 @@ export const listFigureLines = defineQuery(
   'listFigureLines',
   getFigureTotal.collections,
   async (cache, { target, today, limit }: FigureParams & PageParams): Promise<FigureLine[]> => {
-    const { collection, rows } = getFigureSource(target, today);
+    const { collection, rows, recordId, date, amount } = getFigureSource(target, today);
     const lines = await cache.selectRows<{
       id: string;
       date: CalendarDate;
       amount: number;
       json: string;
     }>(sql`
-      SELECT CAST(line.id AS TEXT) AS id, date, amount, json
-      FROM (SELECT * FROM (${rows}) ORDER BY date DESC, id LIMIT ${limit}) AS line
+      SELECT CAST(line_id AS TEXT) AS id, date, amount, json
+      FROM (
+        SELECT rowid AS line_id, ${recordId} AS record_id, ${date} AS date, ${amount} AS amount ${rows}
+        ORDER BY date DESC, line_id LIMIT ${limit}
+      ) AS line
       CROSS JOIN ${new Sql(collection)} AS record ON record.id = line.record_id
-      ORDER BY date DESC, line.id`);
+      ORDER BY date DESC, line_id`);
     return lines.map(({ json, ...line }) => ({ ...line, collection, record: JSON.parse(json) }));
   },
 );

@@ -6,28 +6,42 @@ export interface LedgerScope extends ReportPeriod {
   basis: ReportBasis;
 }
 
-const LEDGER_SOURCES: Record<ReportBasis, { table: Sql; entryId: Sql; date: Sql }> = {
-  dueDate: { table: sql`financeEntries`, entryId: sql`id`, date: sql`due_date` },
-  paymentDate: { table: sql`payments`, entryId: sql`entry_id`, date: sql`payment_date` },
-};
-
-/** What counts in a money figure: the entries or payments of the period, and nothing of a cancelled entry. */
-export function matchLedger(kind: FinanceEntry['kind'], { basis, startDate, endDate }: LedgerScope): Sql {
-  return sql`kind = ${kind} AND is_cancelled = 0 AND ${LEDGER_SOURCES[basis].date} BETWEEN ${startDate} AND ${endDate}`;
+/**
+ * The addends of a figure, which its drill-down lists. Queries select from `rows` directly: older SQLite versions
+ * read every column that a subquery names, and so lose the covering index.
+ */
+export interface Addends {
+  /** The FROM and WHERE clauses. */
+  rows: Sql;
+  /** The column that holds the id of the record behind a row. */
+  recordId: Sql;
+  date: Sql;
+  amount: Sql;
 }
 
+const LEDGER_TABLES: Record<ReportBasis, { table: Sql; recordId: Sql; date: Sql }> = {
+  dueDate: { table: sql`financeEntries`, recordId: sql`id`, date: sql`due_date` },
+  paymentDate: { table: sql`payments`, recordId: sql`entry_id`, date: sql`payment_date` },
+};
+
 /**
- * The subquery behind a money figure and its drill-down, so that the two agree. `subjectId` limits it to one
- * customer's receivables or one vehicle's payables, or with `null` to those of none.
- * Columns: `id`, `entry_id`, `date`, `amount_cents`.
+ * What counts in every money figure: the entries or payments of the period, by `basis`, and nothing of a cancelled
+ * entry. `subjectId` limits it to one customer's receivables or one vehicle's payables, or with `null` to those of none.
  */
-export function selectLedger(
+export function getLedger(
   kind: FinanceEntry['kind'],
-  scope: LedgerScope,
+  { basis, startDate, endDate }: LedgerScope,
   subjectId?: Sql | string | null,
-): Sql {
-  const { table, entryId, date } = LEDGER_SOURCES[scope.basis];
-  return sql`
-    SELECT rowid AS id, ${entryId} AS entry_id, ${date} AS date, amount_cents FROM ${table}
-    WHERE ${matchAll(matchLedger(kind, scope), subjectId !== undefined && sql`subject_id IS ${subjectId}`)}`;
+): Addends {
+  const { table, recordId, date } = LEDGER_TABLES[basis];
+  const condition = matchAll(
+    sql`kind = ${kind} AND is_cancelled = 0 AND ${date} BETWEEN ${startDate} AND ${endDate}`,
+    subjectId !== undefined && sql`subject_id IS ${subjectId}`,
+  );
+  return { rows: sql`FROM ${table} WHERE ${condition}`, recordId, date, amount: sql`amount_cents` };
+}
+
+/** A scalar subquery, which is NULL without addends. */
+export function selectSum({ rows, amount }: Addends): Sql {
+  return sql`(SELECT SUM(${amount}) ${rows})`;
 }

@@ -16,7 +16,7 @@ import {
 
 import { type CacheDatabase, defineQuery, type Sql, sql } from '@/shared/database';
 
-import { type LedgerScope, matchLedger, selectLedger } from './ledger';
+import { type Addends, getLedger, type LedgerScope, selectSum } from './ledger';
 
 const COMPANY_COST_DAY_COUNT = 90;
 
@@ -37,13 +37,14 @@ export const listMonthResults = defineQuery(
   async (cache, scope: LedgerScope): Promise<MonthResult[]> => {
     // Grouping by date follows the index order, so SQLite sorts nothing.
     async function sumByMonth(kind: FinanceEntry['kind']): Promise<Map<string, number>> {
+      const { rows, date, amount } = getLedger(kind, scope);
       const dayTotals = await selectTotals(
         cache,
-        sql`SELECT date AS name, SUM(amount_cents) AS total FROM (${selectLedger(kind, scope)}) GROUP BY date`,
+        sql`SELECT ${date} AS name, SUM(${amount}) AS total ${rows} GROUP BY ${date}`,
       );
       const monthTotals = new Map<string, number>();
-      for (const [date, total] of dayTotals) {
-        const month = date.slice(0, 7);
+      for (const [day, total] of dayTotals) {
+        const month = day.slice(0, 7);
         monthTotals.set(month, (monthTotals.get(month) ?? 0) + total);
       }
       return monthTotals;
@@ -116,11 +117,14 @@ function matchDeliveryDate({ startDate, endDate }: ReportPeriod): Sql {
   return sql`delivered_date BETWEEN ${startDate} AND ${endDate}`;
 }
 
-/** The trips that a vehicle or trailer delivered in `period`. Columns: `trip_id`, `delivered_date`, `total_km`. */
-export function selectVehicleDistances(vehicleId: Sql | string, period: ReportPeriod): Sql {
-  return sql`
-    SELECT parent_id AS trip_id, delivered_date, total_km FROM vehicle_distances
-    WHERE vehicle_id = ${vehicleId} AND ${matchDeliveryDate(period)}`;
+/** The km of the trips that a vehicle or trailer delivered in `period`. */
+export function getVehicleDistances(vehicleId: Sql | string, period: ReportPeriod): Addends {
+  return {
+    rows: sql`FROM vehicle_distances WHERE vehicle_id = ${vehicleId} AND ${matchDeliveryDate(period)}`,
+    recordId: sql`parent_id`,
+    date: sql`delivered_date`,
+    amount: sql`total_km`,
+  };
 }
 
 /** Vehicles with a cost or a delivered trip in the period, highest cost per km first. */
@@ -135,8 +139,8 @@ export const listVehicleCosts = defineQuery(
       distanceKm: number | null;
     }>(sql`
       SELECT id AS vehicleId, plate,
-        (SELECT SUM(amount_cents) FROM (${selectLedger('payable', scope, sql`vehicles.id`)})) AS costCents,
-        (SELECT SUM(total_km) FROM (${selectVehicleDistances(sql`vehicles.id`, scope)})) AS distanceKm
+        ${selectSum(getLedger('payable', scope, sql`vehicles.id`))} AS costCents,
+        ${selectSum(getVehicleDistances(sql`vehicles.id`, scope))} AS distanceKm
       FROM vehicles ORDER BY plate`);
     return rows
       .filter((row) => row.costCents !== null || row.distanceKm !== null)
@@ -159,10 +163,9 @@ export const getCompanyCostPerKm = defineQuery(
   ['financeEntries', 'trips'],
   async (cache, { today }: { today: CalendarDate }): Promise<number | null> => {
     const period = { startDate: addCalendarDays(today, 1 - COMPANY_COST_DAY_COUNT), endDate: today };
+    const { rows, amount } = getLedger('payable', { ...period, basis: 'dueDate' });
     const [costCents, distanceKm] = await Promise.all([
-      cache.selectNumber(sql`
-        SELECT SUM(amount_cents) FROM financeEntries
-        WHERE ${matchLedger('payable', { ...period, basis: 'dueDate' })} AND COALESCE(vehicle_id, trip_id) IS NOT NULL`),
+      cache.selectNumber(sql`SELECT SUM(${amount}) ${rows} AND COALESCE(vehicle_id, trip_id) IS NOT NULL`),
       cache.selectNumber(sql`SELECT SUM(total_km) FROM trips WHERE ${matchDeliveryDate(period)}`),
     ]);
     return costCents > 0 ? calculateCentsPerKm(costCents, distanceKm) : null;
@@ -181,8 +184,7 @@ export const listCustomerRevenues = defineQuery(
   ['financeEntries', 'payments', 'customers'],
   async (cache, scope: LedgerScope): Promise<CustomerRevenue[]> => {
     // One index range per customer, which is several times faster than sorting the ledger by customer.
-    const sumRevenue = (customerId: Sql | null): Sql =>
-      sql`(SELECT SUM(amount_cents) FROM (${selectLedger('receivable', scope, customerId)}))`;
+    const sumRevenue = (customerId: Sql | null): Sql => selectSum(getLedger('receivable', scope, customerId));
     const rows = await cache.selectRows<{
       customerId: string | null;
       revenueCents: number | null;
