@@ -1,4 +1,4 @@
-import { addCalendarMonths, type CalendarDate } from '@eixo/domain';
+import type { CalendarDate } from '@eixo/domain';
 
 import { defineQuery, matchAll, matchSearch, type PageParams, type Sql, sql } from '@/shared/database';
 
@@ -38,8 +38,15 @@ export const countUnsettledTaxDocuments = defineQuery(
 );
 
 /** The documents with fiscal value that were authorized in the month that starts on `monthStart`. */
-function matchMonth(monthStart: CalendarDate): Sql {
-  return sql`environment = 'production' AND issued_date >= ${monthStart} AND issued_date < ${addCalendarMonths(monthStart, 1)}`;
+function matchMonth(monthStart: Sql | CalendarDate): Sql {
+  return sql`environment = 'production' AND issued_date >= ${monthStart} AND issued_date < date(${monthStart}, '+1 month')`;
+}
+
+/** The first day of the latest month with such a document that matches `condition`, or NULL. */
+function selectLatestMonth(condition: Sql): Sql {
+  return sql`(
+    SELECT date(issued_date, 'start of month') FROM taxDocuments
+    WHERE environment = 'production' AND ${condition} ORDER BY issued_date DESC LIMIT 1)`;
 }
 
 export const listMonthTaxDocuments = defineQuery(
@@ -49,26 +56,17 @@ export const listMonthTaxDocuments = defineQuery(
     cache.listRecords('taxDocuments', sql`WHERE ${matchMonth(monthStart)} ORDER BY issued_date`),
 );
 
-/** The latest months that have such documents, newest first. Each costs two index lookups. */
+/** The latest months that have such documents, newest first. */
 export const listTaxDocumentMonths = defineQuery(
   'listTaxDocumentMonths',
   ['taxDocuments'],
-  async (cache, { limit }: PageParams) => {
-    const months: { monthStart: CalendarDate; documentCount: number }[] = [];
-    while (months.length < limit) {
-      const laterMonth = months.at(-1);
-      const [latest] = await cache.selectRows<{ issued_date: CalendarDate }>(sql`
-        SELECT issued_date FROM taxDocuments
-        WHERE environment = 'production'
-          AND ${laterMonth ? sql`issued_date < ${laterMonth.monthStart}` : sql`issued_date IS NOT NULL`}
-        ORDER BY issued_date DESC LIMIT 1`);
-      if (!latest) break;
-      const monthStart = `${latest.issued_date.slice(0, 7)}-01`;
-      const documentCount = await cache.selectNumber(
-        sql`SELECT COUNT(*) FROM taxDocuments WHERE ${matchMonth(monthStart)}`,
-      );
-      months.push({ monthStart, documentCount });
-    }
-    return months;
-  },
+  (cache, { limit }: PageParams) =>
+    cache.selectRows<{ monthStart: CalendarDate; documentCount: number }>(sql`
+      WITH RECURSIVE months (monthStart) AS (
+        SELECT ${selectLatestMonth(sql`issued_date IS NOT NULL`)}
+        UNION ALL SELECT ${selectLatestMonth(sql`issued_date < monthStart`)} FROM months WHERE monthStart IS NOT NULL
+        LIMIT ${limit}
+      )
+      SELECT monthStart, (SELECT COUNT(*) FROM taxDocuments WHERE ${matchMonth(sql`monthStart`)}) AS documentCount
+      FROM months WHERE monthStart IS NOT NULL ORDER BY monthStart DESC`),
 );
