@@ -1,11 +1,12 @@
 import { buildInvoiceKey, buildRecord } from '../../../../dev/seed/recordBuilders';
-import { buildInvoiceXml, OTHER_ROUTE, parseInvoices } from '../../../../test/fixtures/invoiceXml';
+import { buildInvoiceXml, OTHER_ROUTE } from '../../../../test/fixtures/invoiceXml';
 import type { Load } from '../loads';
 import { buildImportedLoad, groupInvoices, type InvoiceGroup, mergeInvoicesIntoLoad } from './invoiceLoads';
+import { parseInvoiceXml } from './parseInvoiceXml';
 import { planInvoiceImport } from './planInvoiceImport';
 
 function buildFile(invoiceNumber: number, overrides?: object) {
-  return { fileName: `${invoiceNumber}.xml`, ...parseInvoices(buildInvoiceXml(invoiceNumber, overrides)) };
+  return { fileName: `${invoiceNumber}.xml`, ...parseInvoiceXml(buildInvoiceXml(invoiceNumber, overrides)) };
 }
 
 function buildGroup(...files: ReturnType<typeof buildFile>[]): InvoiceGroup {

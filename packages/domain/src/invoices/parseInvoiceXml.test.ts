@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { buildInvoiceKey } from '../../../../dev/seed/recordBuilders';
-import { buildInvoiceXml, INVOICE_ISSUER, parseInvoices } from '../../../../test/fixtures/invoiceXml';
-import { CHUNK_LENGTH } from './parseInvoiceXml';
+import { buildInvoiceXml, INVOICE_ISSUER } from '../../../../test/fixtures/invoiceXml';
+import { CHUNK_LENGTH, parseInvoiceXml } from './parseInvoiceXml';
 import { readInvoiceFile } from './readInvoiceFile';
 
 function parseInvoice(overrides: object) {
-  return parseInvoices(buildInvoiceXml(1, overrides)).invoices[0];
+  return parseInvoiceXml(buildInvoiceXml(1, overrides)).invoices[0];
 }
 
 function readBytes(bytes: Uint8Array, onProgress?: (fraction: number) => Promise<void>) {
@@ -18,7 +18,7 @@ function readBytes(bytes: Uint8Array, onProgress?: (fraction: number) => Promise
 
 describe('parseInvoiceXml', () => {
   test('reads the key, figures, parties and most valuable item', () => {
-    expect(parseInvoices(buildInvoiceXml(4821))).toMatchObject({
+    expect(parseInvoiceXml(buildInvoiceXml(4821))).toMatchObject({
       errors: [],
       invoices: [
         {
@@ -50,14 +50,14 @@ describe('parseInvoiceXml', () => {
   });
 
   test('refuses a weight with a decimal comma, naming the field and value', () => {
-    expect(parseInvoices(buildInvoiceXml(7, { transp: { vol: { pesoB: '1.250,5' } } })).errors).toEqual([
+    expect(parseInvoiceXml(buildInvoiceXml(7, { transp: { vol: { pesoB: '1.250,5' } } })).errors).toEqual([
       { code: 'invoices.invalidNumber', params: { number: 7, field: 'pesoB', value: '1.250,5' } },
     ]);
   });
 
   test('decodes escaped characters once', () => {
     const xml = buildInvoiceXml(1).replace(INVOICE_ISSUER.xNome, 'P&#227;o &amp; Cia &amp;lt;');
-    expect(parseInvoices(xml).invoices[0]?.issuer.name).toBe('Pão & Cia &lt;');
+    expect(parseInvoiceXml(xml).invoices[0]?.issuer.name).toBe('Pão & Cia &lt;');
   });
 
   test('reads text across CDATA sections, comments and lines', () => {
@@ -65,28 +65,28 @@ describe('parseInvoiceXml', () => {
       INVOICE_ISSUER.xNome,
       '\n<![CDATA[A &amp; <B>]]><!-- c -->\r\n Ltda ',
     );
-    expect(parseInvoices(xml).invoices[0]?.issuer.name).toBe('A &amp; <B> Ltda');
+    expect(parseInvoiceXml(xml).invoices[0]?.issuer.name).toBe('A &amp; <B> Ltda');
   });
 
   test('reads the same invoice wherever a chunk ends', () => {
     const xml = buildInvoiceXml(1)
       .replace(INVOICE_ISSUER.xNome, 'P&#227;o <![CDATA[<&>]]><!-- <b> -->')
       .replace('<total>', '<extra note="a > b"/><total>');
-    const expected = parseInvoices(xml);
+    const expected = parseInvoiceXml(xml);
     expect(expected.invoices).toHaveLength(1);
     for (let index = 0; index <= xml.length; index++)
-      expect(parseInvoices(`${'<batch>'.padEnd(CHUNK_LENGTH - index)}${xml}</batch>`)).toEqual(expected);
+      expect(parseInvoiceXml(`${'<batch>'.padEnd(CHUNK_LENGTH - index)}${xml}</batch>`)).toEqual(expected);
   });
 
   test('ignores namespace prefixes', () => {
     const xml = buildInvoiceXml(1);
-    expect(parseInvoices(xml.replace(/<(\/?)/g, '<$1ns2:'))).toEqual(parseInvoices(xml));
+    expect(parseInvoiceXml(xml.replace(/<(\/?)/g, '<$1ns2:'))).toEqual(parseInvoiceXml(xml));
   });
 
   test('keeps the other invoices of a batch that holds a consumer receipt', () => {
     const receipt = buildInvoiceXml(2, { ide: { mod: '65' } });
     expect(
-      parseInvoices(`<enviNFe>${buildInvoiceXml(1)}${receipt}${buildInvoiceXml(3)}</enviNFe>`),
+      parseInvoiceXml(`<enviNFe>${buildInvoiceXml(1)}${receipt}${buildInvoiceXml(3)}</enviNFe>`),
     ).toMatchObject({
       invoices: [{ number: 1 }, { number: 3 }],
       errors: [{ code: 'invoices.consumerReceipt' }],
@@ -96,7 +96,7 @@ describe('parseInvoiceXml', () => {
   test('refuses an invoice whose protocol says that it is cancelled', () => {
     const protocol = `<chNFe>${buildInvoiceKey(1)}</chNFe><cStat>101</cStat><xMotivo>Cancelada</xMotivo>`;
     const xml = `<nfeProc>${buildInvoiceXml(1)}<protNFe><infProt>${protocol}</infProt></protNFe></nfeProc>`;
-    expect(parseInvoices(xml).errors).toEqual([
+    expect(parseInvoiceXml(xml).errors).toEqual([
       { code: 'invoices.notAuthorized', params: { number: 1, reason: 'Cancelada' } },
     ]);
   });
@@ -118,7 +118,7 @@ describe('parseInvoiceXml', () => {
     ['invalidKey', buildInvoiceXml(1, { '@Id': 'NFe123' })],
     ['doctype', `<!DOCTYPE NFe [<!ENTITY name "expanded">]>${buildInvoiceXml(1)}`],
   ])('refuses with %s', (name, xml) => {
-    expect(parseInvoices(xml)).toEqual({
+    expect(parseInvoiceXml(xml)).toEqual({
       invoices: [],
       errors: [{ code: `invoices.${name}`, params: {} }],
     });
@@ -128,7 +128,7 @@ describe('parseInvoiceXml', () => {
     const xml = buildInvoiceXml(1);
     fc.assert(
       fc.property(fc.integer({ min: 1, max: xml.length - 1 }), (length) => {
-        expect(parseInvoices(xml.slice(0, length))).toMatchObject({
+        expect(parseInvoiceXml(xml.slice(0, length))).toMatchObject({
           invoices: [],
           errors: [{ code: 'invoices.malformed' }],
         });

@@ -17,11 +17,16 @@ const OTHER_DOCUMENTS: [elementName: string, code: ErrorCode][] = [
   ['resNFe', 'invoices.summary'],
 ];
 
-/**
- * Reads an NF-e, with or without its protocol, or a batch of them. It yields the fraction read between chunks
- * of `text`, so that the caller can pause, and never throws for bad input.
- */
-export function* parseInvoiceXml(text: string): Generator<number, ParsedInvoices> {
+/** Reads an NF-e, with or without its protocol, or a batch of them. It never throws for bad input. */
+export function parseInvoiceXml(text: string): ParsedInvoices {
+  const steps = parseInvoiceChunks(text);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Like `parseInvoiceXml`, but yields the fraction read before each chunk of `text`, so that the caller can pause. */
+export function* parseInvoiceChunks(text: string): Generator<number, ParsedInvoices> {
   try {
     return yield* parseDocument(text.trim());
   } catch (error) {

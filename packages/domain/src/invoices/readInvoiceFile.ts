@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { type ErrorCode, LIMITS } from '../core';
 import type { ParsedInvoices } from './invoice';
-import { parseInvoiceXml } from './parseInvoiceXml';
+import { parseInvoiceChunks } from './parseInvoiceXml';
 
 const DECLARATION_BYTE_COUNT = 200;
 const DECLARED_ENCODING_PATTERN = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([\w.-]+)/;
@@ -33,7 +33,7 @@ export async function readInvoiceFile(
     .catch(() => null);
   if (text === null) return refuseFile('invoices.unreadable');
 
-  const steps = parseInvoiceXml(text);
+  const steps = parseInvoiceChunks(text);
   let step = steps.next();
   while (!step.done) {
     await onProgress?.(step.value);
