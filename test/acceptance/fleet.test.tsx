@@ -128,6 +128,23 @@ test('a service logged offline with a photo syncs on reconnect, resets its plan 
   expect(await company.list('financeEntries')).toMatchObject([{ amountCents: 145_000, status: 'open' }]);
 });
 
+test('invalid litres do not block the form after a change of type hides them', async () => {
+  const { company, vehicle } = await createFleet();
+  await renderApp(await company.addUser('fleet'), `/vehicles/${vehicle.id}`);
+  await screen.findByText('in 10,000 km');
+  openRoute(`/fleet/services/new?vehicleId=${vehicle.id}&type=refuelling`);
+  await fillField('Odometer', '50,500');
+  await fillField('Litres', '1.2.3');
+  await fillField('Cost', '900.00');
+
+  await pressButton(/^Type/);
+  await pressButton('Tyres');
+  await pressButton('Save service');
+
+  const service = await waitUntil(async () => (await company.list('serviceRecords'))[0]);
+  expect(service).toMatchObject({ type: 'tyres', litres: null, costCents: 90_000 });
+});
+
 test('a dispatcher opens a vehicle read-only, without its services', async () => {
   const { company, vehicle } = await createFleet();
   await renderApp(await company.addUser('dispatcher'), `/vehicles/${vehicle.id}`);
