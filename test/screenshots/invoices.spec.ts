@@ -33,3 +33,19 @@ captureScreens(
     await captureNow('invoice-import-progress');
   },
 );
+
+captureScreens('invoice reading', 'emptyCompany', async ({ app, texts: { invoices }, captureNow }) => {
+  await app.open('/invoices/import');
+  // Each read takes 300 ms and that of the last file never ends, so the progress state stays on screen.
+  await app.page.evaluate(() => {
+    File.prototype.arrayBuffer = function () {
+      return new Promise((resolve) => {
+        if (this.name !== 'last.xml') setTimeout(() => resolve(new Response(this).arrayBuffer()), 300);
+      });
+    };
+  });
+  const xml = buildInvoiceXml(4821);
+  await chooseFiles(app, invoices.chooseFiles, { 'first.xml': xml, 'second.xml': xml, 'last.xml': xml });
+  await app.expectText(invoices.readingProgress.replace('{{percent}}', '33'));
+  await captureNow('invoice-import-reading');
+});

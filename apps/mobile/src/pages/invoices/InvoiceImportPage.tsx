@@ -23,7 +23,6 @@ import {
   DetailHeader,
   EmptyState,
   Notice,
-  ProgressBar,
   QueryView,
   Section,
   SegmentedControl,
@@ -55,11 +54,12 @@ export function InvoiceImportPage(): ReactNode {
 function ReadingScreen({ progress }: { progress: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('invoices.title')} bottomBar={<ProgressBar progress={progress} />}>
+    <Screen title={t('invoices.title')}>
       <EmptyState
         icon="document-text-outline"
         title={t('invoices.reading')}
         hint={t('invoices.readingProgress', { percent: Math.floor(progress * 100) })}
+        progress={progress}
       />
     </Screen>
   );
@@ -105,6 +105,7 @@ function ImportPreviewScreen({ files, pickFiles, readProgress, clearFiles }: Inv
           icon="cloud-upload-outline"
           title={t('invoices.creating', { count: save.progress.loadCount })}
           hint={t('invoices.creatingProgress', save.progress)}
+          progress={save.progress.createdCount / save.progress.loadCount}
         />
       </Screen>
     );

@@ -11,6 +11,7 @@ import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
+import { ProgressBar } from './Progress';
 import { Text } from './Text';
 
 const CONNECTION_ERROR_CODES = ['common.offline', 'common.timeout', 'common.unreachable'];
@@ -21,9 +22,18 @@ export interface EmptyStateProps {
   hint: string;
   tone?: Tone;
   action?: ButtonProps | false;
+  /** From 0 to 1, for work that the user waits for. */
+  progress?: number;
 }
 
-export function EmptyState({ icon, title, hint, tone = 'brand', action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  tone = 'brand',
+  action,
+  progress,
+}: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
     <Column align="center" justify="center" gap="sm" style={styles.emptyState}>
@@ -36,6 +46,11 @@ export function EmptyState({ icon, title, hint, tone = 'brand', action }: EmptyS
       <Text variant="detail" color="muted" align="center">
         {hint}
       </Text>
+      {progress !== undefined && (
+        <View style={styles.emptyProgress}>
+          <ProgressBar progress={progress} />
+        </View>
+      )}
       {action && <Button {...action} style={styles.emptyAction} />}
     </Column>
   );
@@ -131,6 +146,7 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  emptyProgress: { width: '70%', marginTop: spacing.md },
   emptyAction: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
   skeletonCard: { gap: spacing.md },
   skeletonLine: { height: 14, borderRadius: radii.pill, backgroundColor: palette.surfaceVariant },
