@@ -42,6 +42,8 @@ captureScreens(
     await app.expectText(LONG_NAME);
     await capture('large-customer-list');
     await capture('large-customer', `/customers/${customer.id}`);
+    await app.findText(common.contact.write).scrollIntoViewIfNeeded();
+    await capture('large-customer-contact');
     await capture('large-settings', '/settings');
     await capture('large-user', `/company/users/${manager.id}`);
     await capture('large-driver', `/drivers/${driver.id}`);

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { useAction } from '@/shared/feedback';
 import { Row, RowGroup } from '@/shared/ui';
 
+import { addEmailBreaks } from './addEmailBreaks';
 import { getPhoneUrl } from './getPhoneUrl';
 
 /** Rows that open the dialer and the mail app. It renders nothing without a phone or an e-mail address. */
@@ -26,7 +27,7 @@ export function ContactRows({ phone, email = '' }: { phone: string; email?: stri
       {email !== '' && (
         <Row
           icon="mail-outline"
-          title={email}
+          title={addEmailBreaks(email)}
           subtitle={t('common.contact.write')}
           onPress={() => openUrl.run(`mailto:${email}`)}
         />

@@ -1,2 +1,3 @@
+export * from './addEmailBreaks';
 export * from './ContactRows';
 export * from './describePerson';

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addEmailBreaks } from '@/entities/person';
 import { listMembers, useRoleChoices } from '@/entities/user';
 import { DeletionScope, useEraseAction, useMemberActions } from '@/features/team';
 import { useFeedback } from '@/shared/feedback';
@@ -124,7 +125,7 @@ function UserDetail({ user, members }: { user: User; members: User[] }): ReactNo
             {user.name}
           </Text>
           <Text variant="detail" color="muted">
-            {user.email}
+            {addEmailBreaks(user.email)}
           </Text>
         </Column>
       </Inline>

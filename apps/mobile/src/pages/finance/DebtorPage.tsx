@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryRow, listOpenPartyEntries, TotalCard } from '@/entities/financeEntry';
+import { addEmailBreaks } from '@/entities/person';
 import { PixCard } from '@/entities/pix';
 import { CollectionNotes, ReminderSheet } from '@/features/collection';
 import { goBack } from '@/shared/navigation';
@@ -69,7 +70,7 @@ function Debtor({ partyKey, oldestEntry, entries }: DebtorProps): ReactNode {
     >
       <DetailHeader
         headline={partyName}
-        subtitle={[customer?.phone, customer?.email].filter(Boolean).join('\n')}
+        subtitle={[customer?.phone, customer && addEmailBreaks(customer.email)].filter(Boolean).join('\n')}
       />
       <TotalCard
         label={`${t('finance.summary.overdue')} · ${t('finance.entryCount', { count: entries.length })}`}

@@ -2,6 +2,7 @@ import { type Invitation, isInvitationExpired } from '@eixo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addEmailBreaks } from '@/entities/person';
 import { useServices } from '@/shared/services';
 import { Badge, Row } from '@/shared/ui';
 
@@ -17,7 +18,7 @@ export function InvitationRow({
   return (
     <Row
       icon="mail-outline"
-      title={invitation.email}
+      title={addEmailBreaks(invitation.email)}
       subtitle={t(`common.roles.${invitation.role}`)}
       badge={isExpired ? <Badge label={t('team.invitation.expired')} tone="warning" /> : undefined}
       onPress={onPress}
