@@ -3,8 +3,6 @@ import { readFile } from 'node:fs/promises';
 
 import { strFromU8, unzipSync } from 'fflate';
 
-import { addEmailBreaks } from '@/entities/person/addEmailBreaks';
-
 import { adminAuth } from '../../dev/admin';
 import { TestCompany } from '../support/testCompany';
 import { type AppDriver, expect, test } from './support/AppDriver';
@@ -98,7 +96,7 @@ test('a manager revokes an invitation', async ({ app }) => {
   await app.expectText('Invitation code');
   await app.press('Close');
 
-  await app.press(new RegExp(addEmailBreaks('ana@eixo.test')));
+  await app.press(/ana@eixo.test/);
   await app.press('Revoke');
   await app.expectText('Revoke the invitation?');
   await app.page

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { addEmailBreaks } from '@/entities/person/addEmailBreaks';
-
 import { writeRecords } from '../../dev/seed/writeRecords';
 import { TEST_PASSWORD, TestCompany } from '../support/testCompany';
 import { captureScreens } from './captureScreens';
@@ -67,7 +65,7 @@ captureScreens('account team', 'signedOut', async ({ app, texts, capture }) => {
   await app.expectText(team.invitation.mailed);
   await capture('invitation-code');
   await app.press(common.actions.close);
-  await app.press(new RegExp(addEmailBreaks('ana.souza@serraazul.test')));
+  await app.press(/ana.souza@serraazul.test/);
   await capture('invitation-actions');
   await app.press(common.actions.close);
 
