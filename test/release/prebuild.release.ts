@@ -11,7 +11,7 @@ const readProjectFile = (file: string) => readFileSync(path.join(projectDirector
 const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
 
 beforeAll(() => {
-  for (const entry of ['app.config.ts', 'assets', 'package.json']) {
+  for (const entry of ['app.config.ts', 'assets', 'package.json', 'plugins']) {
     cpSync(path.join(MOBILE_DIRECTORY, entry), path.join(projectDirectory, entry), { recursive: true });
   }
   symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(workspaceDirectory, 'node_modules'));
@@ -37,6 +37,18 @@ test.each(['android:allowBackup="false"', 'android:usesCleartextTraffic="false"'
     expect(readManifest()).toContain(attribute);
   },
 );
+
+test('Android compiles bytecode without function names or debug information', () => {
+  expect(readProjectFile('android/app/build.gradle').match(/^ *hermesFlags = .*/gm)).toEqual([
+    '    hermesFlags = ["-O","-output-source-map","-fstrip-function-names"]',
+  ]);
+});
+
+test('an iOS release writes its debug information to a source map', () => {
+  expect(readProjectFile('ios/Eixo.xcodeproj/project.pbxproj')).toMatch(
+    /SOURCEMAP_FILE = "\$\(PROJECT_DIR\)\/main\.jsbundle\.map";[^}]*\};\s*name = Release;/,
+  );
+});
 
 test('iOS explains only the permissions in use', () => {
   expect(
