@@ -122,7 +122,7 @@ const SOURCES: AttentionSource[] = [
     listItems: async (cache, { today, limit }) => {
       const quotes = await cache.listRecords(
         'quotes',
-        sql`WHERE status = 'sent' AND valid_until BETWEEN ${today} AND ${addCalendarDays(today, 1)} ORDER BY +valid_until LIMIT ${limit}`,
+        sql`WHERE status = 'sent' AND valid_until BETWEEN ${today} AND ${addCalendarDays(today, 1)} ORDER BY +valid_until, number LIMIT ${limit}`,
       );
       return quotes.map((quote) => ({ kind: 'expiringQuote', id: quote.id, quote }));
     },

@@ -7,6 +7,7 @@ import {
   listCollectionNotes,
   listDebtors,
   listEntries,
+  listOpenPartyEntries,
 } from './queries';
 
 const TODAY = '2027-01-11';
@@ -83,6 +84,28 @@ test('debtors are grouped by party, largest total first', async () => {
     { id: 'name-graos-do-vale', cents: 420_000, count: 1 },
     { id: 'aurora', cents: 65_000, count: 2, oldestEntry: { id: 'oldest' } },
   ]);
+});
+
+test('debtors with equal totals keep their order on a longer page', async () => {
+  const cache = await createTestCache({
+    financeEntries: ['b', 'c', 'a'].map((id) => buildEntry(id, { customerId: id, dueDate: '2027-01-01' })),
+  });
+  const listIds = async (limit: number) =>
+    (await listDebtors.run(cache, { search: '', today: TODAY, limit })).map(({ id }) => id);
+
+  expect([await listIds(2), await listIds(3)]).toEqual([
+    ['a', 'b'],
+    ['a', 'b', 'c'],
+  ]);
+});
+
+test('a party’s entries of one due date do not follow the order in which they synced', async () => {
+  const cache = await createTestCache({
+    financeEntries: ['b', 'c', 'a'].map((id) => buildEntry(id, { customerId: 'aurora', dueDate: TODAY })),
+  });
+  const entries = await listOpenPartyEntries.run(cache, { kind: 'receivable', partyKey: 'aurora' });
+
+  expect(entries.map(({ id }) => id)).toEqual(['a', 'b', 'c']);
 });
 
 test('a debtor search keeps the party’s whole total', async () => {

@@ -90,7 +90,7 @@ export const listOpenPartyEntries = defineQuery(
     cache.listRecords(
       'financeEntries',
       sql`WHERE party_key = ${partyKey} AND kind = ${kind} AND is_open = 1
-        ORDER BY due_date LIMIT ${MAX_ENTRIES_PER_REQUEST}`,
+        ORDER BY due_date, id LIMIT ${MAX_ENTRIES_PER_REQUEST}`,
     ),
 );
 
@@ -114,8 +114,8 @@ export const listDebtors = defineQuery(
         SELECT party_key, SUM(balance_cents) AS cents, COUNT(*) AS count, MIN(due_date),
           rowid AS entry_rowid, ${matchSearch(search)} AS is_match
         FROM financeEntries WHERE kind = 'receivable' AND is_open = 1 AND due_date < ${today}
-        GROUP BY +party_key HAVING is_match ORDER BY cents DESC LIMIT ${limit}
-      ) AS debtors JOIN financeEntries ON financeEntries.rowid = entry_rowid ORDER BY cents DESC`);
+        GROUP BY +party_key HAVING is_match ORDER BY cents DESC, party_key LIMIT ${limit}
+      ) AS debtors JOIN financeEntries ON financeEntries.rowid = entry_rowid ORDER BY cents DESC, debtors.party_key`);
     return rows.map(({ json, ...debtor }) => ({ ...debtor, oldestEntry: JSON.parse(json) }));
   },
 );
@@ -127,7 +127,7 @@ export const listLoadEntries = defineQuery(
   async (cache, loadId: string) => {
     const entries = await cache.listRecords(
       'financeEntries',
-      sql`WHERE load_id = ${loadId} AND +kind = 'receivable' AND status != 'cancelled' ORDER BY +due_date`,
+      sql`WHERE load_id = ${loadId} AND +kind = 'receivable' AND status != 'cancelled' ORDER BY +due_date, id`,
     );
     return {
       freightEntries: entries.filter(({ source }) => source === 'load'),
@@ -169,7 +169,7 @@ export const getTripResult = defineQuery(
     const listPayables = (condition: Sql): Promise<FinanceEntry[]> =>
       cache.listRecords(
         'financeEntries',
-        sql`WHERE ${condition} AND +kind = 'payable' AND status != 'cancelled' ORDER BY +due_date`,
+        sql`WHERE ${condition} AND +kind = 'payable' AND status != 'cancelled' ORDER BY +due_date, id`,
       );
     const [charges, tripPayables, loadPayables] = await Promise.all([
       cache.listRecords('loadCharges', sql`WHERE id IN ${trip.loadIds}`),

@@ -166,7 +166,7 @@ export const listRecentPersonTrips = defineQuery(
   (cache, { column, id }: { column: 'aggregate_id' | 'driver_id'; id: string }) =>
     cache.listRecords(
       'trips',
-      sql`WHERE ${new Sql(column)} = ${id} ORDER BY planned_date DESC LIMIT ${RECENT_TRIP_COUNT}`,
+      sql`WHERE ${new Sql(column)} = ${id} ORDER BY planned_date DESC, number DESC LIMIT ${RECENT_TRIP_COUNT}`,
     ),
 );
 
