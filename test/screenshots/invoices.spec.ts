@@ -34,6 +34,17 @@ captureScreens(
   },
 );
 
+captureScreens('invoice batch', 'emptyCompany', async ({ app, texts: { invoices }, capture }) => {
+  const formatShowMore = (count: number) => invoices.showMore.replace('{{remainingCount}}', String(count));
+  await app.open('/invoices/import');
+  await chooseFiles(app, invoices.chooseFiles, {
+    'lote.xml': `<enviNFe>${buildInvoiceXml(4821).repeat(51)}</enviNFe>`,
+  });
+  await app.findText(formatShowMore(30)).click();
+  await app.findText(formatShowMore(10)).scrollIntoViewIfNeeded();
+  await capture('invoice-import-many-problems');
+});
+
 captureScreens('invoice reading', 'emptyCompany', async ({ app, texts: { invoices }, captureNow }) => {
   await app.open('/invoices/import');
   // Each read takes 300 ms and that of the last file never ends, so the progress state stays on screen.

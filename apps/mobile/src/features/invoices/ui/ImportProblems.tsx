@@ -1,9 +1,12 @@
 import { DomainError, formatReference, type InvoiceFile, type SkippedInvoice } from '@eixo/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/shared/i18n';
 import { Row, RowGroup, Section } from '@/shared/ui';
+
+/** A batch that is picked again has thousands of problems, which would take seconds to render. */
+const INITIAL_ROW_COUNT = 20;
 
 interface ImportProblemsProps {
   files: InvoiceFile[];
@@ -16,6 +19,7 @@ interface ImportProblemsProps {
 export function ImportProblems({ files, skippedInvoices, children }: ImportProblemsProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const [limit, setLimit] = useState(INITIAL_ROW_COUNT);
   const fileErrors = files.flatMap(({ fileName, errors }) => errors.map((error) => ({ fileName, ...error })));
   const problemCount = fileErrors.length + skippedInvoices.length;
   if (problemCount === 0) return children && <RowGroup>{children}</RowGroup>;
@@ -23,7 +27,7 @@ export function ImportProblems({ files, skippedInvoices, children }: ImportProbl
   return (
     <Section title={t('invoices.leftOut', { count: problemCount })}>
       <RowGroup>
-        {fileErrors.map(({ fileName, code, params }, index) => (
+        {fileErrors.slice(0, limit).map(({ fileName, code, params }, index) => (
           <Row
             key={`error-${index}`}
             icon="close-circle"
@@ -32,7 +36,7 @@ export function ImportProblems({ files, skippedInvoices, children }: ImportProbl
             subtitle={getErrorMessage(new DomainError(code, params))}
           />
         ))}
-        {skippedInvoices.map((skipped, index) => (
+        {skippedInvoices.slice(0, Math.max(0, limit - fileErrors.length)).map((skipped, index) => (
           <Row
             key={`skipped-${index}`}
             icon="copy-outline"
@@ -44,6 +48,12 @@ export function ImportProblems({ files, skippedInvoices, children }: ImportProbl
             })}
           />
         ))}
+        {problemCount > limit && (
+          <Row
+            title={t('invoices.showMore', { remainingCount: problemCount - limit })}
+            onPress={() => setLimit(limit * 2)}
+          />
+        )}
         {children}
       </RowGroup>
     </Section>

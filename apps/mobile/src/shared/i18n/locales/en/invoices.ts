@@ -39,6 +39,7 @@ export const invoices = {
     otherAddress: 'NF-e {{numbers}}: has another pickup or delivery address. Check the load’s addresses.',
   },
   leftOut: 'Left out · {{count}}',
+  showMore: 'Show more · {{remainingCount}} not shown',
   skipped: {
     repeated: 'NF-e {{number}} was chosen twice, and counts once.',
     onOtherLoad: 'NF-e {{number}} is already on {{reference}}.',

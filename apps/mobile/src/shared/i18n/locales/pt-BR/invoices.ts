@@ -41,6 +41,7 @@ export const invoices: typeof english = {
     otherAddress: 'NF-e {{numbers}}: tem outro local de retirada ou entrega. Confira os endereços da carga.',
   },
   leftOut: 'Ficam de fora · {{count}}',
+  showMore: 'Ver mais · {{remainingCount}} sem exibir',
   skipped: {
     repeated: 'A NF-e {{number}} foi escolhida duas vezes e conta uma só.',
     onOtherLoad: 'A NF-e {{number}} já está na {{reference}}.',
