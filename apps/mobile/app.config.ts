@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   name: 'Eixo',
   slug: 'eixo',
   scheme: 'eixo',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
