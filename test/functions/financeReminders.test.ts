@@ -135,3 +135,12 @@ test('markReminded refuses a dispatcher', async () => {
     callFunctionAs(await company.addUser('dispatcher'), 'markReminded', request),
   ).rejects.toMatchObject({ code: 'common.permissionDenied' });
 });
+
+test('markReminded marks no entry of another company', async () => {
+  const { request, listRemindedReferences } = await setUpReminder();
+  const otherCompany = await TestCompany.create();
+  await expect(callFunctionAs(otherCompany.manager, 'markReminded', request)).rejects.toMatchObject({
+    code: 'common.notFound',
+  });
+  expect(await listRemindedReferences()).toEqual([]);
+});
